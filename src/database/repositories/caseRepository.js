@@ -1,0 +1,50 @@
+import { AppError } from '../../domain/errors.js';
+import { childRepository } from './childRepository.js';
+
+async function decodeCase(connection, row) {
+  const children = await childRepository.listRecords(connection, row.id);
+  return { ...row, archived: row.archived === 1, children };
+}
+
+function encodeCase({ updatedAt, nickname, role, serviceRef, otherParentLabel, archived }) {
+  return [updatedAt, nickname, role, serviceRef, otherParentLabel, Number(archived)];
+}
+
+export const caseRepository = {
+  async listCases(connection) {
+    const rows = await connection.getAll('SELECT * FROM cases ORDER BY createdAt, rowid');
+    return Promise.all(rows.map((row) => decodeCase(connection, row)));
+  },
+
+  /** Returns the case with its `children`. */
+  async getCase(connection, caseId) {
+    const row = await connection.getFirst('SELECT * FROM cases WHERE id = ?', [caseId]);
+    if (!row) {
+      throw new AppError('recordNotFound', `cases has no row with id ${caseId}`);
+    }
+    return decodeCase(connection, row);
+  },
+
+  async insertCase(connection, caseRecord) {
+    await connection.run(
+      `INSERT INTO cases
+         (id, createdAt, updatedAt, nickname, role, serviceRef, otherParentLabel, archived)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+      [caseRecord.id, caseRecord.createdAt, ...encodeCase(caseRecord)],
+    );
+  },
+
+  async updateCase(connection, caseId, caseRecord) {
+    await connection.run(
+      `UPDATE cases
+       SET updatedAt = ?, nickname = ?, role = ?, serviceRef = ?, otherParentLabel = ?, archived = ?
+       WHERE id = ?`,
+      [...encodeCase(caseRecord), caseId],
+    );
+  },
+
+  /** Foreign keys cascade to every row of the case. */
+  async deleteCase(connection, caseId) {
+    await connection.run('DELETE FROM cases WHERE id = ?', [caseId]);
+  },
+};
