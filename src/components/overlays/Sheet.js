@@ -1,0 +1,50 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SPACING } from '../../styles/tokens.js';
+import { AppText } from '../common/AppText.js';
+import { IconButton } from '../common/IconButton.js';
+import { ModalFrame } from './ModalFrame.js';
+import { Portal } from './Portal.js';
+
+/** A bottom sheet, open while it is mounted. */
+export function Sheet({ title, onClose, footer, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Portal>
+      <ModalFrame
+        title={title}
+        alignment="flex-end"
+        onClose={onClose}
+        panelStyle={[styles.panel, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.header}>
+          <AppText variant="screenTitle" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.content}>{footer}</View> : null}
+      </ModalFrame>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    borderTopLeftRadius: RADII.summary,
+    borderTopRightRadius: RADII.summary,
+    borderTopWidth: 1,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    padding: SPACING.page,
+    paddingBottom: SPACING.gap,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
+});

@@ -1,0 +1,80 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAction } from './useAction.js';
+import { useConfirm } from './useConfirm.js';
+import { useToast } from './useToast.js';
+
+const DISCARD_QUESTION = {
+  title: 'Discard your changes?',
+  message: "What you've entered here hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+/**
+ * A react-hook-form form whose rules live in the service that `onSave(values)` calls. The service's
+ * field errors appear under their fields, and leaving with unsaved changes asks first.
+ *
+ * After a save, `onSaved(result)` runs, which by default goes back. When `onSave` resolves to
+ * `false` the form stays open. `closeScreen` goes back without asking, as after a deletion.
+ */
+export function useRecordForm({ defaultValues, onSave, onSaved, successMessage }) {
+  const form = useForm({ defaultValues });
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [saveError, setSaveError] = useState(null);
+  const isFinishedRef = useRef(false);
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    if (isFinishedRef.current || (await confirm(DISCARD_QUESTION))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  function closeScreen() {
+    isFinishedRef.current = true;
+    navigation.goBack();
+  }
+
+  function showSaveError(error) {
+    Object.entries(error.details?.fieldErrors ?? {}).forEach(([name, message], index) =>
+      form.setError(name, { message }, { shouldFocus: index === 0 }),
+    );
+    setSaveError(error);
+  }
+
+  const saveAction = useAction(
+    async () => {
+      // The screen still takes taps during its closing transition.
+      if (isFinishedRef.current) {
+        return;
+      }
+      form.clearErrors();
+      setSaveError(null);
+      const result = await onSave(form.getValues());
+      if (result === false) {
+        return;
+      }
+      isFinishedRef.current = true;
+      if (successMessage) {
+        toast.showSuccess(successMessage);
+      }
+      (onSaved ?? closeScreen)(result);
+    },
+    { onError: showSaveError },
+  );
+
+  const isCorrected =
+    saveError?.code === 'validationFailed' && Object.keys(form.formState.errors).length === 0;
+
+  return {
+    ...form,
+    save: saveAction.run,
+    isSaving: saveAction.isRunning,
+    saveError: isCorrected ? null : saveError,
+    closeScreen,
+  };
+}

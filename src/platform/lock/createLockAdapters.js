@@ -1,0 +1,3 @@
+export function createLockAdapters() {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function ArrearsCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CallsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NightsSection() {
+  return null;
+}
