@@ -1,6 +1,6 @@
 import { createCaseRepository } from '../createCaseRepository.js';
 
-export const nightRepository = createCaseRepository({
+const repository = createCaseRepository({
   tableName: 'nights',
   columns: {
     childId: 'text',
@@ -11,3 +11,49 @@ export const nightRepository = createCaseRepository({
   },
   orderBy: 'date',
 });
+
+export const nightRepository = {
+  ...repository,
+
+  listBetween(connection, caseId, fromDay, toDay) {
+    return repository.listRecords(connection, caseId, {
+      where: 'date BETWEEN ? AND ?',
+      parameters: [fromDay, toDay],
+    });
+  },
+
+  listPlannedBefore(connection, caseId, day) {
+    return repository.listRecords(connection, caseId, {
+      where: "status = 'planned' AND date < ?",
+      parameters: [day],
+    });
+  },
+
+  /** Returns `{ childId, nightCount }` for each child who has such a night. */
+  countStayedNights(connection, caseId, { withUser, fromDay, toDay }) {
+    return connection.getAll(
+      `SELECT childId, COUNT(*) AS nightCount FROM nights
+       WHERE caseId = ? AND date BETWEEN ? AND ? AND status = 'stayed' AND withUser = ?
+       GROUP BY childId`,
+      [caseId, fromDay, toDay, Number(withUser)],
+    );
+  },
+
+  /** Returns `{ childId, date }` rows. */
+  listStayedDates(connection, caseId, { withUser, fromDay, toDay }) {
+    return connection.getAll(
+      `SELECT childId, date FROM nights
+       WHERE caseId = ? AND date BETWEEN ? AND ? AND status = 'stayed' AND withUser = ?`,
+      [caseId, fromDay, toDay, Number(withUser)],
+    );
+  },
+
+  /** Returns the earliest date that is not merely planned, or null. */
+  async findFirstRecordedDate(connection, caseId) {
+    const [night] = await repository.listRecords(connection, caseId, {
+      where: "status <> 'planned'",
+      limit: 1,
+    });
+    return night?.date ?? null;
+  },
+};

@@ -11,6 +11,7 @@ CREATE TABLE nights (
   UNIQUE (caseId, date, childId),
   FOREIGN KEY (caseId, childId) REFERENCES children (caseId, id) ON DELETE CASCADE
 ) STRICT;
+CREATE INDEX plannedNightsByDate ON nights (caseId, date) WHERE status = 'planned';
 
 CREATE TABLE nightNotes (
   ${RECORD_COLUMNS},

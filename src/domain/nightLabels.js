@@ -1,0 +1,70 @@
+import { groupBy } from './groupBy.js';
+import { isUserPayer, WINDOW_DAY_COUNT } from './sharedCare.js';
+import { formatCount, formatList } from './text.js';
+
+/** Returns "you" or the other parent's label, for use inside a sentence. */
+export function getParentName(caseRecord, withUser) {
+  return withUser ? 'you' : caseRecord.otherParentLabel;
+}
+
+export function getPayerName(caseRecord) {
+  return getParentName(caseRecord, isUserPayer(caseRecord.role));
+}
+
+/** Returns "With me" or "With Jo", for options and legends. */
+export function getStayLabel(caseRecord, withUser) {
+  return withUser ? 'With me' : `With ${caseRecord.otherParentLabel}`;
+}
+
+export function getBandLabel(band) {
+  return `Band ${band.label.toLowerCase()}`;
+}
+
+export function describeNextBand({ nextBand, nightsToNextBand }) {
+  return nextBand
+    ? `${formatCount(nightsToNextBand, 'more night')} to band ${nextBand.label}`
+    : 'This is the highest band';
+}
+
+/** Formats as "12", or as "9–12" when the children's `counts` differ. */
+export function formatCountRange(counts) {
+  const [lowest, highest] = [Math.min(...counts), Math.max(...counts)];
+  return lowest === highest ? String(lowest) : `${lowest}–${highest}`;
+}
+
+/** Formats as "1 night" or "9–12 nights". */
+export function formatNightCounts(counts) {
+  const range = formatCountRange(counts);
+  return `${range} ${range === '1' ? 'night' : 'nights'}`;
+}
+
+function describeEntry({ status, withUser }, caseRecord) {
+  const stay = `with ${getParentName(caseRecord, withUser)}`;
+  const descriptions = {
+    stayed: stay,
+    planned: `planned ${stay}`,
+    missed: `planned ${stay} but didn't happen`,
+  };
+  return descriptions[status];
+}
+
+/** Describes one date's `nights` in lower case, and names the children where they differ. */
+export function describeNights(nights, caseRecord) {
+  if (nights.length === 0) {
+    return 'not logged';
+  }
+  const groups = groupBy(nights, (night) => describeEntry(night, caseRecord));
+  return [...groups]
+    .map(([description, group]) => {
+      const names = caseRecord.children
+        .filter((child) => group.some((night) => night.childId === child.id))
+        .map((child) => child.name);
+      const isEveryChild = names.length === caseRecord.children.length;
+      return isEveryChild ? description : `${formatList(names)} ${description}`;
+    })
+    .join('; ');
+}
+
+export function describeWindowCount(nightCount) {
+  return `${formatCount(nightCount, 'night')} in ${WINDOW_DAY_COUNT} days`;
+}
