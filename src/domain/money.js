@@ -24,3 +24,8 @@ export function formatAmountText(pence) {
 export function formatPence(pence) {
   return `${pence < 0 ? '−' : ''}£${formatAmountText(Math.abs(pence))}`;
 }
+
+/** Adds up the pence in the `fieldName` of each item. */
+export function sumPence(items, fieldName) {
+  return items.reduce((totalPence, item) => totalPence + item[fieldName], 0);
+}

@@ -1,6 +1,6 @@
 import { createCaseRepository } from '../createCaseRepository.js';
 
-export const receiptRepository = createCaseRepository({
+const repository = createCaseRepository({
   tableName: 'receipts',
   columns: {
     paymentId: 'text',
@@ -13,3 +13,14 @@ export const receiptRepository = createCaseRepository({
   },
   orderBy: 'date',
 });
+
+export const receiptRepository = {
+  ...repository,
+
+  listForPayments(connection, caseId, paymentIds) {
+    return repository.listRecords(connection, caseId, {
+      where: 'paymentId IN (SELECT value FROM json_each(?))',
+      parameters: [JSON.stringify(paymentIds)],
+    });
+  },
+};

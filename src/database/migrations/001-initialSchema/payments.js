@@ -10,7 +10,7 @@ CREATE TABLE payments (
   note TEXT,
   UNIQUE (caseId, id)
 ) STRICT;
-CREATE INDEX paymentsByDueDate ON payments (caseId, dueDate);
+CREATE INDEX paymentsByDueDate ON payments (caseId, dueDate, kind, amountDuePence, id);
 
 CREATE TABLE receipts (
   ${RECORD_COLUMNS},
@@ -25,5 +25,6 @@ CREATE TABLE receipts (
   importKey TEXT,
   FOREIGN KEY (caseId, paymentId) REFERENCES payments (caseId, id) ON DELETE CASCADE
 ) STRICT;
-CREATE INDEX receiptsByPayment ON receipts (caseId, paymentId);
+-- With paymentsByDueDate, this covers the arrears query, which then reads no table rows.
+CREATE INDEX receiptsByPayment ON receipts (caseId, paymentId, date, amountPence);
 `;
