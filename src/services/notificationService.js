@@ -1,1 +1,98 @@
-export async function reconcileNotifications() {}
+import { caseRepository } from '../database/repositories/caseRepository.js';
+import { reminderRepository } from '../database/repositories/reminderRepository.js';
+import {
+  isAwaitingDelivery,
+  MAX_PENDING_NOTIFICATION_COUNT,
+  planNotifications,
+} from '../domain/notificationPlan.js';
+import { getTimestamp } from './recordStamps.js';
+import { updateSettings } from './settingsService.js';
+
+const queueTailsByNotifier = new WeakMap();
+
+/** Returns `{ reminders, activeReminders }`; the second omits those of archived cases. */
+function readCandidates(context) {
+  return context.database.read(async (connection) => {
+    const cases = await caseRepository.listCases(connection);
+    const remindersByCase = await Promise.all(
+      cases.map(({ id }) =>
+        reminderRepository.listNotificationCandidates(connection, id, getTimestamp(context)),
+      ),
+    );
+    return {
+      reminders: remindersByCase.flat(),
+      activeReminders: remindersByCase.filter((_, index) => !cases[index].archived).flat(),
+    };
+  });
+}
+
+/** Returns `[reminderId, notificationId]` pairs. A rejected request does not affect the others. */
+async function scheduleNotifications(notifier, requests) {
+  const results = await Promise.allSettled(requests.map((request) => notifier.schedule(request)));
+  return requests.map(({ id }, index) => [id, results[index].value ?? null]);
+}
+
+/** Opens no transaction when nothing changed, because every commit reloads the focused screen. */
+async function saveNotificationIds(context, reminders, notificationIds) {
+  const changedReminders = reminders.filter(
+    ({ id, notificationId }) => notificationId !== (notificationIds.get(id) ?? null),
+  );
+  if (changedReminders.length === 0) {
+    return;
+  }
+  await context.database.write(async (connection) => {
+    for (const { caseId, id } of changedReminders) {
+      const notificationId = notificationIds.get(id) ?? null;
+      await reminderRepository.setNotificationId(connection, caseId, id, notificationId);
+    }
+  });
+}
+
+async function runReconciliation(context) {
+  const { notifier, clock, store } = context;
+  const { reminders, activeReminders } = await readCandidates(context);
+  const pendingIds = await notifier.listPendingIds();
+  const now = clock.now();
+  const retainedPairs = activeReminders
+    .filter((reminder) => isAwaitingDelivery(reminder, now))
+    .filter(({ notificationId }) => pendingIds.includes(notificationId))
+    .map(({ id, notificationId }) => [id, notificationId]);
+  const requests = planNotifications(activeReminders, {
+    now,
+    showsDetails: store.getState().settings.showNotificationDetails,
+    maxCount: MAX_PENDING_NOTIFICATION_COUNT - retainedPairs.length,
+  });
+
+  // A notification's ID is its reminder's ID, so scheduling it again replaces it. Unchanged ones
+  // are replaced too: Android drops its alarms on a force stop but still lists them as pending.
+  const requiredIds = [...requests.map(({ id }) => id), ...retainedPairs.map(([id]) => id)];
+  const staleIds = pendingIds.filter((id) => !requiredIds.includes(id));
+  await Promise.allSettled(staleIds.map((id) => notifier.cancel(id)));
+  const scheduledPairs = await scheduleNotifications(notifier, requests);
+  await saveNotificationIds(context, reminders, new Map([...retainedPairs, ...scheduledPairs]));
+}
+
+/**
+ * Makes the pending notifications match the reminders of all cases that are not archived. Runs are
+ * serialised. It never rejects: the records are already saved, and the next run repairs a failure.
+ */
+export async function reconcileNotifications(context, { requestPermission = false } = {}) {
+  const { notifier } = context;
+  if (requestPermission) {
+    await Promise.allSettled([notifier.requestPermission()]);
+  }
+  const previousRun = queueTailsByNotifier.get(notifier) ?? Promise.resolve();
+  const run = Promise.allSettled([previousRun.then(() => runReconciliation(context))]);
+  queueTailsByNotifier.set(notifier, run);
+  await run;
+}
+
+/** Resolves to `granted`, `requestable` or `denied`. */
+export function getNotificationPermission(context) {
+  return context.notifier.getPermission();
+}
+
+export async function setNotificationDetails(context, showNotificationDetails) {
+  await updateSettings(context, { showNotificationDetails });
+  await reconcileNotifications(context);
+}

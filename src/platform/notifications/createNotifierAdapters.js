@@ -1,3 +1,5 @@
+import { createNotifier } from './notifier.js';
+
 export function createNotifierAdapters() {
-  return {};
+  return { notifier: createNotifier() };
 }

@@ -18,6 +18,8 @@ CREATE TABLE reminders (
   alertMinutesBefore INTEGER NOT NULL CHECK (alertMinutesBefore >= 0),
   linkedType TEXT CHECK (linkedType IN ('call', 'document', 'letter', 'payment')),
   linkedId TEXT,
+  -- 1 when the user created it; 0 when the linked record generated it and may replace it.
+  isManual INTEGER NOT NULL ON CONFLICT REPLACE DEFAULT 0 CHECK (isManual IN (0, 1)),
   notificationId TEXT,
   done INTEGER NOT NULL CHECK (done IN (0, 1))
 ) STRICT;

@@ -1,0 +1,46 @@
+import { formatTimestamp } from './dates.js';
+
+/** iOS discards pending notifications beyond this count. */
+export const MAX_PENDING_NOTIFICATION_COUNT = 64;
+
+const MS_PER_MINUTE = 60_000;
+
+// Without the exact-alarm permission, Android may deliver up to an hour late.
+const MAX_DELIVERY_DELAY_MS = 60 * MS_PER_MINUTE;
+
+const NEUTRAL_TEXT = { title: 'Reminder', body: 'Open the app to see it.' };
+
+/**
+ * Returns the timestamp of a reminder's next alert after the Date `now`, or null. When the early
+ * alert time has passed, the reminder's own time is used, so that it is never silent.
+ */
+export function getAlertTimestamp({ at, alertMinutesBefore, done }, now) {
+  const dueMs = Date.parse(at);
+  if (done || dueMs <= now.getTime()) {
+    return null;
+  }
+  const earlyAlertMs = dueMs - alertMinutesBefore * MS_PER_MINUTE;
+  return new Date(earlyAlertMs > now.getTime() ? earlyAlertMs : dueMs).toISOString();
+}
+
+/** True for an open reminder that has just fallen due, whose notification may still be pending. */
+export function isAwaitingDelivery({ at, done, notificationId }, now) {
+  const elapsedMs = now.getTime() - Date.parse(at);
+  return !done && notificationId !== null && elapsedMs >= 0 && elapsedMs < MAX_DELIVERY_DELAY_MS;
+}
+
+/** Returns the earliest `maxCount` notifications, as `{ id, title, body, at }`. */
+export function planNotifications(reminders, { now, showsDetails, maxCount }) {
+  return reminders
+    .map((reminder) => ({ reminder, at: getAlertTimestamp(reminder, now) }))
+    .filter(({ at }) => at !== null)
+    .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
+    .slice(0, maxCount)
+    .map(({ reminder, at }) => ({
+      id: reminder.id,
+      at,
+      ...(showsDetails
+        ? { title: reminder.title, body: formatTimestamp(reminder.at) }
+        : NEUTRAL_TEXT),
+    }));
+}

@@ -1,0 +1,108 @@
+import { callRepository } from '../database/repositories/callRepository.js';
+import { reminderRepository } from '../database/repositories/reminderRepository.js';
+import { getFollowUpTitle } from '../domain/callLabels.js';
+import { createCallSchema } from '../domain/callSchema.js';
+import { addDaysToDay, toTimestamp } from '../domain/dates.js';
+import { parseInput } from '../domain/errors.js';
+import { deleteLinkedReminders, replaceLinkedReminders } from './linkedReminderService.js';
+import { reconcileNotifications } from './notificationService.js';
+import { assertCanEdit } from './planService.js';
+import { createChanges, createRecord, getTimestamp, getToday } from './recordStamps.js';
+
+const DEFAULT_FOLLOW_UP_DAY_COUNT = 7;
+const DEFAULT_FOLLOW_UP_TIME = '10:00';
+
+/** Lists calls that match `searchText`, latest first, each with its `followUpReminder` or null. */
+export function listCalls(context, caseId, searchText, limit) {
+  const words = searchText.split(/\s+/).filter(Boolean);
+  return context.database.read(async (connection) => {
+    const calls = await callRepository.searchRecords(connection, caseId, words, limit);
+    const followUpIds = calls.filter((call) => call.followUp).map(({ id }) => id);
+    const reminders = await reminderRepository.listGenerated(connection, caseId, followUpIds);
+    const remindersByCallId = new Map(reminders.map((reminder) => [reminder.linkedId, reminder]));
+    return calls.map((call) => ({
+      ...call,
+      followUpReminder: remindersByCallId.get(call.id) ?? null,
+    }));
+  });
+}
+
+/** Returns the editor's values for the call, or for a new call when `callId` is null. */
+export async function getCallInput(context, caseId, callId) {
+  const followUpDay = addDaysToDay(getToday(context), DEFAULT_FOLLOW_UP_DAY_COUNT);
+  const followUpAt = toTimestamp(followUpDay, DEFAULT_FOLLOW_UP_TIME);
+  if (!callId) {
+    const at = getTimestamp(context);
+    return { at, staffName: '', department: '', summary: '', followUp: false, followUpAt };
+  }
+  return context.database.read(async (connection) => {
+    const call = await callRepository.getRecord(connection, caseId, callId);
+    const [reminder] = await reminderRepository.listGenerated(connection, caseId, [callId]);
+    return {
+      at: call.at,
+      staffName: call.staffName ?? '',
+      department: call.department ?? '',
+      summary: call.summary,
+      followUp: call.followUp,
+      followUpAt: reminder?.at ?? followUpAt,
+    };
+  });
+}
+
+function replaceFollowUp(context, connection, caseId, callId, fields) {
+  const reminders = fields.followUp
+    ? [{ title: getFollowUpTitle(fields), at: fields.followUpAt }]
+    : [];
+  const link = { linkedType: 'call', linkedId: callId };
+  return replaceLinkedReminders(context, connection, caseId, link, reminders);
+}
+
+/** Keeps a title that the user changed, and reopens a done reminder only when its time moves. */
+function getFollowUpChanges(reminder, storedCall, fields) {
+  const hasCustomTitle = reminder.title !== getFollowUpTitle(storedCall);
+  return {
+    title: hasCustomTitle ? reminder.title : getFollowUpTitle(fields),
+    at: fields.followUpAt,
+    done: reminder.done && reminder.at === fields.followUpAt,
+    notificationId: null,
+  };
+}
+
+/** Returns the new call's ID. With `input.followUp`, a reminder is set for `input.followUpAt`. */
+export async function createCall(context, caseId, input) {
+  assertCanEdit(context);
+  const fields = parseInput(createCallSchema(getToday(context)), input);
+  const call = createRecord(context, fields);
+  await context.database.write(async (connection) => {
+    await callRepository.insertRecords(connection, caseId, [call]);
+    await replaceFollowUp(context, connection, caseId, call.id, fields);
+  });
+  await reconcileNotifications(context, { requestPermission: fields.followUp });
+  return call.id;
+}
+
+export async function updateCall(context, caseId, callId, input) {
+  assertCanEdit(context);
+  const fields = parseInput(createCallSchema(getToday(context)), input);
+  await context.database.write(async (connection) => {
+    const storedCall = await callRepository.getRecord(connection, caseId, callId);
+    const [reminder] = await reminderRepository.listGenerated(connection, caseId, [callId]);
+    await callRepository.updateRecord(connection, caseId, callId, createChanges(context, fields));
+    if (reminder && fields.followUp) {
+      const changes = createChanges(context, getFollowUpChanges(reminder, storedCall, fields));
+      await reminderRepository.updateRecord(connection, caseId, reminder.id, changes);
+    } else {
+      await replaceFollowUp(context, connection, caseId, callId, fields);
+    }
+  });
+  await reconcileNotifications(context, { requestPermission: fields.followUp });
+}
+
+export async function deleteCall(context, caseId, callId) {
+  assertCanEdit(context);
+  await context.database.write(async (connection) => {
+    await deleteLinkedReminders(connection, caseId, [callId]);
+    await callRepository.deleteRecords(connection, caseId, [callId]);
+  });
+  await reconcileNotifications(context);
+}
