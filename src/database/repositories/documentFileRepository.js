@@ -1,6 +1,6 @@
 import { createCaseRepository } from '../createCaseRepository.js';
 
-export const documentFileRepository = createCaseRepository({
+const repository = createCaseRepository({
   tableName: 'documentFiles',
   columns: {
     documentId: 'text',
@@ -12,3 +12,12 @@ export const documentFileRepository = createCaseRepository({
   },
   orderBy: 'sortIndex',
 });
+
+function listForDocuments(connection, caseId, documentIds) {
+  return repository.listRecords(connection, caseId, {
+    where: 'documentId IN (SELECT value FROM json_each(?))',
+    parameters: [JSON.stringify(documentIds)],
+  });
+}
+
+export const documentFileRepository = { ...repository, listForDocuments };

@@ -1,6 +1,6 @@
 import { createCaseRepository } from '../createCaseRepository.js';
 
-export const documentRepository = createCaseRepository({
+const repository = createCaseRepository({
   tableName: 'documents',
   columns: {
     title: 'text',
@@ -9,8 +9,41 @@ export const documentRepository = createCaseRepository({
     note: 'text',
     decisionType: 'text',
     decisionStage: 'text',
+    noticeDate: 'text',
     deadlineType: 'text',
     deadlineDate: 'text',
+    hasDeadlineReminders: 'boolean',
   },
   orderBy: 'documentDate',
 });
+
+/** Resolves to undefined when the case has no such document. */
+async function findDocument(connection, caseId, documentId) {
+  const [document] = await repository.listRecords(connection, caseId, {
+    where: 'id = ?',
+    parameters: [documentId ?? null],
+  });
+  return document;
+}
+
+/** Newest first. Every word of `searchText` must occur in the title or the note. */
+function searchDocuments(connection, caseId, { kind = null, searchText = '' }, limit) {
+  return repository.listRecords(connection, caseId, {
+    where: `(? IS NULL OR kind = ?) AND NOT EXISTS (
+      SELECT 1 FROM json_each(?)
+      WHERE instr(lower(title || ' ' || coalesce(note, '')), lower(value)) = 0)`,
+    parameters: [kind, kind, JSON.stringify(searchText.match(/\S+/g) ?? [])],
+    order: 'documentDate DESC, createdAt DESC',
+    limit,
+  });
+}
+
+function listByDeadline(connection, caseId, fromDay) {
+  return repository.listRecords(connection, caseId, {
+    where: 'deadlineDate >= ?',
+    parameters: [fromDay],
+    order: 'deadlineDate',
+  });
+}
+
+export const documentRepository = { ...repository, findDocument, searchDocuments, listByDeadline };

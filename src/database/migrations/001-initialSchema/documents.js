@@ -10,12 +10,16 @@ CREATE TABLE documents (
   decisionType TEXT,
   decisionStage TEXT CHECK (decisionStage IN
     ('received', 'reconsiderationRequested', 'noticeReceived', 'appealed', 'closed')),
+  -- The date on the reconsideration notice, which the appeal deadline runs from.
+  noticeDate TEXT,
   -- The deadline of the current stage, or NULL when the stage has none.
   deadlineType TEXT CHECK (deadlineType IN ('reconsideration', 'appeal', 'caseExaminer')),
   deadlineDate TEXT,
+  hasDeadlineReminders INTEGER CHECK (hasDeadlineReminders IN (0, 1)),
   UNIQUE (caseId, id)
 ) STRICT;
-CREATE INDEX documentsByDate ON documents (caseId, documentDate);
+CREATE INDEX documentsByDate ON documents (caseId, documentDate, createdAt);
+CREATE INDEX documentsByDeadline ON documents (caseId, deadlineDate);
 
 CREATE TABLE documentFiles (
   ${RECORD_COLUMNS},

@@ -1,0 +1,87 @@
+import { documentRepository } from '../database/repositories/documentRepository.js';
+import { formatShortDay } from '../domain/dates.js';
+import { listReminderTimes } from '../domain/deadlines.js';
+import { DEADLINE_ACTION_LABELS } from '../domain/documentLabels.js';
+import { parseDocument } from '../domain/documentSchema.js';
+import { replaceLinkedReminders } from './linkedReminderService.js';
+import { reconcileNotifications } from './notificationService.js';
+import { assertCanEdit } from './planService.js';
+import { createChanges, getToday } from './recordStamps.js';
+
+/** Returns null when `document` needs no deadline reminders. */
+function getReminderTitle(document) {
+  if (!document?.deadlineDate || !document.hasDeadlineReminders) {
+    return null;
+  }
+  const { deadlineType, deadlineDate } = document;
+  return `${DEADLINE_ACTION_LABELS[deadlineType]} by ${formatShortDay(deadlineDate)}`;
+}
+
+function listDeadlineReminders(context, document) {
+  const title = getReminderTitle(document);
+  const timestamps = title ? listReminderTimes(document.deadlineDate, context.clock.now()) : [];
+  return timestamps.map((at) => ({ title, at, alertMinutesBefore: 0 }));
+}
+
+/**
+ * Replaces the deadline reminders inside the caller's transaction. While the deadline is the same
+ * as in `previousDocument`, they keep any changes that the user made to them.
+ */
+export async function syncDeadlineReminders(
+  context,
+  connection,
+  caseId,
+  previousDocument,
+  document,
+) {
+  if (getReminderTitle(previousDocument) !== getReminderTitle(document)) {
+    await replaceLinkedReminders(
+      context,
+      connection,
+      caseId,
+      { linkedType: 'document', linkedId: document.id },
+      listDeadlineReminders(context, document),
+    );
+  }
+}
+
+/** Runs after a commit. Asks for notification permission only if `document` has alerts to come. */
+export function reconcileDeadlineAlerts(context, document) {
+  return reconcileNotifications(context, {
+    requestPermission: listDeadlineReminders(context, document).length > 0,
+  });
+}
+
+async function writeDecisionChanges(context, connection, caseId, decision, fields) {
+  const changes = createChanges(context, fields);
+  const changedDecision = { ...decision, ...changes };
+  await documentRepository.updateRecord(connection, caseId, decision.id, changes);
+  await syncDeadlineReminders(context, connection, caseId, decision, changedDecision);
+  return changedDecision;
+}
+
+/** `input` is `{ decisionStage, noticeDate, customDeadlineDate, hasDeadlineReminders }`. */
+export async function updateDecisionStage(context, caseId, documentId, input) {
+  assertCanEdit(context);
+  const changedDecision = await context.database.write(async (connection) => {
+    const decision = await documentRepository.getRecord(connection, caseId, documentId);
+    const fields = parseDocument({ ...decision, ...input }, getToday(context));
+    return writeDecisionChanges(context, connection, caseId, decision, fields);
+  });
+  await reconcileDeadlineAlerts(context, changedDecision);
+}
+
+/**
+ * Ends a decision's reconsideration deadline inside the caller's transaction. Does nothing when
+ * the document is deleted or has no such deadline. The caller reconciles notifications.
+ */
+export async function markReconsiderationRequested(context, connection, caseId, documentId) {
+  const decision = await documentRepository.findDocument(connection, caseId, documentId);
+  if (decision?.deadlineType === 'reconsideration') {
+    await writeDecisionChanges(context, connection, caseId, decision, {
+      decisionStage: 'reconsiderationRequested',
+      deadlineType: null,
+      deadlineDate: null,
+    });
+  }
+}
