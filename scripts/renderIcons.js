@@ -10,6 +10,7 @@ const ICONS = {
   'icon.png': `<rect width="100" height="100" fill="${brand}"/><circle cx="92" cy="6" r="46" fill="${brandShade}"/>${MARK}`,
   // Android masks the outer third of an adaptive icon.
   'adaptive-icon.png': `<g transform="translate(15 15) scale(0.7)">${MARK}</g>`,
+  'notification-icon.png': `<g transform="translate(-25 -25) scale(1.5)">${MARK}</g>`,
   'splash-icon.png': `<rect width="100" height="100" rx="${BRAND_MARK.cornerRadius}" fill="${brand}"/>${MARK}`,
 };
 

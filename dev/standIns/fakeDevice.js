@@ -18,10 +18,15 @@ function createFakeAppState() {
 
 function createFakeBackButton() {
   const listeners = new Set();
-  return {
+  const backButton = {
+    exitCount: 0,
+    exitApp() {
+      backButton.exitCount += 1;
+    },
     subscribe: (listener) => addListener(listeners, listener),
     pressButton: () => [...listeners].at(-1)?.(),
   };
+  return backButton;
 }
 
 function createFakeLinking() {

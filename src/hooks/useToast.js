@@ -13,6 +13,9 @@ export function useToast() {
         haptics.playConfirmation();
         overlayStore.setState({ toast: { message, onUndo, icon: 'checkmark-circle' } });
       },
+      dismissToast() {
+        overlayStore.setState({ toast: null });
+      },
       showInfo(message) {
         overlayStore.setState({ toast: { message, icon: 'information-circle' } });
       },

@@ -20,6 +20,7 @@ export const appState = {
 };
 
 export const backButton = {
+  exitApp: () => BackHandler.exitApp(),
   /** The newest listener takes Android's back button. Returns an unsubscribe function. */
   subscribe(listener) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -8,6 +8,7 @@ export const DEFAULT_SETTINGS = {
   lockEnabled: false,
   autoLockSeconds: 60,
   showNotificationDetails: false,
+  exactAlarmHintDismissed: false,
   lastBackupAt: null,
 };
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServiceContext, useToday } from '../../context/ServiceContext.js';
+import { useAppStore, useServiceContext, useToday } from '../../context/ServiceContext.js';
 import { formatDay, formatTime, parseDay, toDay, toTimestamp } from '../../domain/dates.js';
 import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../common/AppText.js';
@@ -21,6 +21,8 @@ function PickerButton({
   ...pickerProps
 }) {
   const { DatePicker } = useServiceContext();
+  // Android's picker is a native dialog, which would draw over the lock screen.
+  const isLocked = useAppStore((state) => state.isLocked);
   const inputStyles = useInputStyles();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -47,7 +49,7 @@ function PickerButton({
         </AppText>
         <Icon name={icon} size={20} />
       </Touchable>
-      {isOpen && (
+      {isOpen && !isLocked && (
         <DatePicker
           title={label}
           onConfirm={handleConfirm}
