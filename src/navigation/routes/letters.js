@@ -1,1 +1,3 @@
-export const LETTER_ROUTES = [];
+import { ProfileScreen } from '../../screens/settings/profile/ProfileScreen.js';
+
+export const LETTER_ROUTES = [{ name: 'Profile', getComponent: () => ProfileScreen }];
