@@ -2,9 +2,11 @@
 // `composedBody` is the template's text on which `body` is based; they differ once it is edited.
 import { z } from 'zod';
 import { LETTER_TEMPLATES } from '../content/letters/index.js';
+import { addDaysToDay } from './dates.js';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
+  daySchema,
   MAX_BODY_LENGTH,
   MAX_NOTE_LENGTH,
 } from './fieldSchemas.js';
@@ -70,7 +72,21 @@ export const draftBodySchema = z.object({
   body: z
     .string()
     .max(
+      daySchema,
       MAX_BODY_LENGTH,
       'A letter can have up to 50,000 characters. Shorten it to save your changes.',
     ),
 });
+
+export function createSentLetterSchema(today) {
+  return z.object({
+    sentDate: daySchema.refine((day) => day <= today, "The date sent can't be in the future."),
+    chaseDate: daySchema.nullable(),
+  });
+}
+
+/** The template's usual wait after `sentDate`, but not before tomorrow. */
+export function getDefaultChaseDate(templateKey, sentDate, today) {
+  const chaseDate = addDaysToDay(sentDate, LETTER_TEMPLATES[templateKey].chaseDayCount);
+  return chaseDate > today ? chaseDate : addDaysToDay(today, 1);
+}

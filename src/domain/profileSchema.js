@@ -39,3 +39,7 @@ export function toContactValues({ fullName, addressLines, postcode, phone, email
     email: email ?? '',
   };
 }
+
+export function listContactLines({ address, postcode, phone, email }) {
+  return splitLines([address, postcode?.toUpperCase(), phone, email].join('\n'));
+}

@@ -5,7 +5,7 @@ import { useAction } from './useAction.js';
 import { useConfirm } from './useConfirm.js';
 import { useToast } from './useToast.js';
 
-const DISCARD_QUESTION = {
+export const DISCARD_QUESTION = {
   title: 'Discard your changes?',
   message: "What you've entered here hasn't been saved.",
   confirmLabel: 'Discard',
@@ -18,9 +18,16 @@ const DISCARD_QUESTION = {
  * field errors appear under their fields, and leaving with unsaved changes asks first.
  *
  * After a save, `onSaved(result)` runs, which by default goes back. When `onSave` resolves to
- * `false` the form stays open. `closeScreen` goes back without asking, as after a deletion.
+ * `false` the form stays open. `closeScreen` goes back without asking, as after a deletion. A
+ * form that autosaves passes `confirmsDiscard: false`.
  */
-export function useRecordForm({ defaultValues, onSave, onSaved, successMessage }) {
+export function useRecordForm({
+  defaultValues,
+  onSave,
+  onSaved,
+  successMessage,
+  confirmsDiscard = true,
+}) {
   const form = useForm({ defaultValues });
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -28,7 +35,7 @@ export function useRecordForm({ defaultValues, onSave, onSaved, successMessage }
   const [saveError, setSaveError] = useState(null);
   const isFinishedRef = useRef(false);
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+  usePreventRemove(confirmsDiscard && form.formState.isDirty, async ({ data }) => {
     if (isFinishedRef.current || (await confirm(DISCARD_QUESTION))) {
       navigation.dispatch(data.action);
     }

@@ -1,6 +1,6 @@
 import { LETTER_TEMPLATES } from '../content/letters/index.js';
 import { formatLongDay } from '../domain/dates.js';
-import { splitLines } from '../domain/profileSchema.js';
+import { listContactLines, splitLines } from '../domain/profileSchema.js';
 import { markup } from './html.js';
 
 export const LETTER_STYLES = `
@@ -11,10 +11,6 @@ export const LETTER_STYLES = `
 .letter .subject strong { font-size: 13pt; }
 .letter .body { white-space: pre-wrap; orphans: 3; widows: 6; }
 `;
-
-function listContactLines({ address, postcode, phone, email }) {
-  return splitLines([address, postcode?.toUpperCase(), phone, email].join('\n'));
-}
 
 export function renderLetterMarkup(
   { templateKey, letterDate, fields, body },

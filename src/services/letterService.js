@@ -1,10 +1,127 @@
-import { createCompleteLetterSchema } from '../domain/letters.js';
+import { getLetterTitle } from '../content/letters/index.js';
+import { documentRepository } from '../database/repositories/documentRepository.js';
+import { letterRepository } from '../database/repositories/letterRepository.js';
+import { toTimestamp } from '../domain/dates.js';
+import { parseInput } from '../domain/errors.js';
+import { createCompleteLetterSchema, createSentLetterSchema } from '../domain/letters.js';
+import { renderHtmlDocument } from '../pdf/html.js';
+import { LETTER_STYLES, renderLetterMarkup } from '../pdf/letterMarkup.js';
+import { markReconsiderationRequested } from './decisionService.js';
+import { sharePdf } from './exportService.js';
+import { getLetter, updateDraft } from './letterDraftService.js';
+import { deleteLinkedReminders, replaceLinkedReminders } from './linkedReminderService.js';
+import { reconcileNotifications } from './notificationService.js';
+import { assertCanEdit } from './planService.js';
+import { getProfile, saveProfile } from './profileService.js';
+import { createChanges, getToday } from './recordStamps.js';
+
+const CHASE_REMINDER_TIME = '09:00';
+
+export function listLetters(context, caseId, limit) {
+  return context.database.read((connection) =>
+    letterRepository.listRecords(connection, caseId, {
+      order: 'status, letterDate DESC, createdAt DESC',
+      limit,
+    }),
+  );
+}
+
+function toCheckedValues({ fields, body }) {
+  return { ...fields, body };
+}
 
 /** Returns a message for each missing or invalid detail. A letter with any must not be exported. */
 export function listLetterProblems(letter) {
-  const result = createCompleteLetterSchema(letter).safeParse({
-    ...letter.fields,
-    body: letter.body,
-  });
+  const result = createCompleteLetterSchema(letter).safeParse(toCheckedValues(letter));
   return result.success ? [] : result.error.issues.map((issue) => issue.message);
+}
+
+function assertComplete(letter) {
+  parseInput(createCompleteLetterSchema(letter), toCheckedValues(letter));
+  return letter;
+}
+
+/**
+ * Throws the field errors of a draft's details, as they stand today. The first complete sender
+ * becomes the profile, which also lets the pack builder recognise those contact details.
+ */
+export async function checkLetterDetails(context, caseId, letterId) {
+  const letter = { ...(await getLetter(context, caseId, letterId)), letterDate: getToday(context) };
+  parseInput(createCompleteLetterSchema(letter).omit({ body: true }), letter.fields);
+  if ((await getProfile(context)).fullName === '') {
+    await saveProfile(context, letter.fields.sender);
+  }
+}
+
+/** Shares the letter as an A4 PDF. A draft is dated today; a sent letter keeps its date. */
+export async function exportLetter(context, caseId, letterId) {
+  assertCanEdit(context);
+  const storedLetter = await getLetter(context, caseId, letterId);
+  const letter =
+    storedLetter.status === 'draft'
+      ? await updateDraft(context, caseId, letterId, assertComplete)
+      : storedLetter;
+  const body = renderLetterMarkup(letter, { includesContactDetails: true });
+  const bytes = await context.printer.printToPdf(
+    renderHtmlDocument({ styles: LETTER_STYLES, body }),
+  );
+  await sharePdf(context, {
+    bytes,
+    title: `${getLetterTitle(letter.templateKey)} ${letter.letterDate}`,
+  });
+}
+
+async function advanceLinkedDecision(context, connection, caseId, { decision }) {
+  const documentCount =
+    decision &&
+    (await documentRepository.countRecords(connection, caseId, {
+      where: 'id = ?',
+      parameters: [decision.id],
+    }));
+  if (documentCount) {
+    await markReconsiderationRequested(context, connection, caseId, decision.id);
+  }
+}
+
+/** Records `sentDate` and fixes the text. A `chaseDate` adds a reminder. */
+export async function markLetterSent(context, caseId, letterId, input) {
+  assertCanEdit(context);
+  const { sentDate, chaseDate } = parseInput(createSentLetterSchema(getToday(context)), input);
+  await context.database.write(async (connection) => {
+    const draft = await letterRepository.getRecord(connection, caseId, letterId);
+    const letterDate = draft.letterDate < sentDate ? draft.letterDate : sentDate;
+    assertComplete({ ...draft, letterDate });
+    await letterRepository.updateRecord(
+      connection,
+      caseId,
+      letterId,
+      createChanges(context, { status: 'final', letterDate, sentDate }),
+    );
+    await advanceLinkedDecision(context, connection, caseId, draft.fields);
+    if (chaseDate) {
+      await replaceLinkedReminders(
+        context,
+        connection,
+        caseId,
+        { linkedType: 'letter', linkedId: letterId },
+        [
+          {
+            title: `Chase your ${getLetterTitle(draft.templateKey).toLowerCase()}`,
+            at: toTimestamp(chaseDate, CHASE_REMINDER_TIME),
+            alertMinutesBefore: 0,
+          },
+        ],
+      );
+    }
+  });
+  await reconcileNotifications(context, { requestPermission: chaseDate !== null });
+}
+
+export async function deleteLetter(context, caseId, letterId) {
+  assertCanEdit(context);
+  await context.database.write(async (connection) => {
+    await deleteLinkedReminders(connection, caseId, [letterId]);
+    await letterRepository.deleteRecords(connection, caseId, [letterId]);
+  });
+  await reconcileNotifications(context);
 }

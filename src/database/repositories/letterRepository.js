@@ -1,6 +1,6 @@
 import { createCaseRepository } from '../createCaseRepository.js';
 
-export const letterRepository = createCaseRepository({
+const baseRepository = createCaseRepository({
   tableName: 'letters',
   columns: {
     templateKey: 'text',
@@ -12,3 +12,15 @@ export const letterRepository = createCaseRepository({
   },
   orderBy: 'letterDate',
 });
+
+export const letterRepository = {
+  ...baseRepository,
+
+  async findDecisionDraft(connection, caseId, documentId) {
+    const [draft] = await baseRepository.listRecords(connection, caseId, {
+      where: "status = 'draft' AND fields ->> '$.decision.id' = ?",
+      parameters: [documentId],
+    });
+    return draft ?? null;
+  },
+};

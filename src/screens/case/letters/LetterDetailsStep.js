@@ -1,0 +1,91 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
+import { MessageBox } from '../../../components/common/MessageBox.js';
+import { SectionHeading } from '../../../components/common/SectionHeading.js';
+import { StepHeader } from '../../../components/common/StepHeader.js';
+import { ContactFields } from '../../../components/forms/ContactFields.js';
+import { FormField } from '../../../components/forms/FormField.js';
+import { FormScreen } from '../../../components/forms/FormScreen.js';
+import { TextField } from '../../../components/forms/TextField.js';
+import { LETTER_TEMPLATES } from '../../../content/letters/index.js';
+import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
+import { listAskedQuestions } from '../../../domain/letters.js';
+import { useAutosave } from '../../../hooks/useAutosave.js';
+import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
+import { useRecordForm } from '../../../hooks/useRecordForm.js';
+import { saveLetterDetails } from '../../../services/letterDraftService.js';
+import { checkLetterDetails } from '../../../services/letterService.js';
+import { DeleteLetterButton } from './DeleteLetterButton.js';
+import { LetterDeadlineNotice } from './LetterDeadlineNotice.js';
+import { QuestionField } from './QuestionField.js';
+
+function Questions({ form, letter }) {
+  const today = useToday();
+  const decisionDate = useWatch({ control: form.control, name: 'answers.decisionDate' });
+  const fields = { ...letter.fields, answers: { decisionDate } };
+  return (
+    <>
+      <LetterDeadlineNotice fields={fields} />
+      {listAskedQuestions({ ...letter, fields, letterDate: today }).map((question) => (
+        <QuestionField key={question.name} form={form} question={question} />
+      ))}
+    </>
+  );
+}
+
+export function LetterDetailsStep({ letter, openStep }) {
+  const context = useServiceContext();
+  const { canEdit } = usePlanAccess();
+  const { caseId, id: letterId, templateKey } = letter;
+  const { title, notice } = LETTER_TEMPLATES[templateKey];
+  const autosave = useAutosave((values) => saveLetterDetails(context, caseId, letterId, values));
+  const form = useRecordForm({
+    defaultValues: letter.fields,
+    confirmsDiscard: false,
+    async onSave() {
+      await autosave.flushSave();
+      await checkLetterDetails(context, caseId, letterId);
+      await openStep('text');
+    },
+    onSaved: () => {},
+  });
+
+  const { subscribe } = form;
+  const handleChange = useEffectEvent(({ values }) => autosave.scheduleSave(values));
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: (state) => handleChange(state) }),
+    [subscribe],
+  );
+
+  return (
+    <FormScreen
+      title={title}
+      form={{ ...form, saveError: form.saveError ?? autosave.error }}
+      saveLabel="Read the letter"
+      isReadOnly={!canEdit}
+      headerAction={<DeleteLetterButton letter={letter} />}
+    >
+      <StepHeader stepNumber={1} stepCount={2} title="What you want to say" />
+      {notice && <MessageBox message={notice} />}
+      <Questions form={form} letter={letter} />
+      <SectionHeading>From</SectionHeading>
+      <FormField
+        form={form}
+        name="reference"
+        component={TextField}
+        label="Case reference"
+        autoCapitalize="characters"
+      />
+      <ContactFields form={form} prefix="sender." />
+      <SectionHeading>To</SectionHeading>
+      <FormField
+        form={form}
+        name="recipient"
+        component={TextField}
+        label="Recipient"
+        lineCount={4}
+        hint="If your latest letter gives a different address, use that one. Northern Ireland has its own service and address."
+      />
+    </FormScreen>
+  );
+}
