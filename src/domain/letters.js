@@ -72,7 +72,6 @@ export const draftBodySchema = z.object({
   body: z
     .string()
     .max(
-      daySchema,
       MAX_BODY_LENGTH,
       'A letter can have up to 50,000 characters. Shorten it to save your changes.',
     ),

@@ -1,5 +1,4 @@
 import { getLetterTitle } from '../content/letters/index.js';
-import { documentRepository } from '../database/repositories/documentRepository.js';
 import { letterRepository } from '../database/repositories/letterRepository.js';
 import { toTimestamp } from '../domain/dates.js';
 import { parseInput } from '../domain/errors.js';
@@ -71,18 +70,6 @@ export async function exportLetter(context, caseId, letterId) {
   });
 }
 
-async function advanceLinkedDecision(context, connection, caseId, { decision }) {
-  const documentCount =
-    decision &&
-    (await documentRepository.countRecords(connection, caseId, {
-      where: 'id = ?',
-      parameters: [decision.id],
-    }));
-  if (documentCount) {
-    await markReconsiderationRequested(context, connection, caseId, decision.id);
-  }
-}
-
 /** Records `sentDate` and fixes the text. A `chaseDate` adds a reminder. */
 export async function markLetterSent(context, caseId, letterId, input) {
   assertCanEdit(context);
@@ -97,7 +84,9 @@ export async function markLetterSent(context, caseId, letterId, input) {
       letterId,
       createChanges(context, { status: 'final', letterDate, sentDate }),
     );
-    await advanceLinkedDecision(context, connection, caseId, draft.fields);
+    if (draft.fields.decision) {
+      await markReconsiderationRequested(context, connection, caseId, draft.fields.decision.id);
+    }
     if (chaseDate) {
       await replaceLinkedReminders(
         context,
