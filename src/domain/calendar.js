@@ -44,7 +44,7 @@ export function getMonthEnd(day) {
 /** Both ends are inclusive. */
 export function listDays(fromDay, toDay) {
   const firstDayNumber = toDayNumber(fromDay);
-  return Array.from({ length: toDayNumber(toDay) - firstDayNumber + 1 }, (_, index) =>
+  return Array.from({ length: countRangeDays({ fromDay, toDay }) }, (_, index) =>
     fromDayNumber(firstDayNumber + index),
   );
 }
@@ -55,4 +55,9 @@ export function splitIntoWeeks(items) {
   return Array.from({ length: Math.ceil(cells.length / DAYS_PER_WEEK) }, (_, weekIndex) =>
     WEEKDAY_NAMES.map((name, index) => cells[weekIndex * DAYS_PER_WEEK + index] ?? null),
   );
+}
+
+/** Both ends are inclusive. */
+export function countRangeDays({ fromDay, toDay }) {
+  return toDayNumber(toDay) - toDayNumber(fromDay) + 1;
 }

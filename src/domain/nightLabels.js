@@ -1,3 +1,4 @@
+import { formatNearbyDay, formatShortDay } from './dates.js';
 import { groupBy } from './groupBy.js';
 import { isUserPayer, WINDOW_DAY_COUNT } from './sharedCare.js';
 import { formatCount, formatList } from './text.js';
@@ -67,4 +68,18 @@ export function describeNights(nights, caseRecord) {
 
 export function describeWindowCount(nightCount) {
   return `${formatCount(nightCount, 'night')} in ${WINDOW_DAY_COUNT} days`;
+}
+
+/** Formats as "Fri 8 Jan" or "Fri 8 Jan to Sun 10 Jan". */
+export function formatNightRange({ fromDay, toDay }, today) {
+  return [...new Set([fromDay, toDay])].map((day) => formatNearbyDay(day, today)).join(' to ');
+}
+
+/** Formats as "Jan 2027". */
+export function formatShortMonth(day) {
+  return formatShortDay(day).replace(/^\d+ /, '');
+}
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -68,12 +68,13 @@ async function readMonth(connection, caseRecord, day, today) {
   };
 }
 
-/** Returns `{ monthStart, days, nightCounts }` for the month of `day`, with a count per child. */
-export function getNightMonth(context, caseId, day) {
-  return context.database.read(async (connection) => {
+/** Returns the `summary` up to `endDate`, and the `month` of `day` with a count for each child. */
+export async function getNightsOverview(context, caseId, day, endDate) {
+  const month = await context.database.read(async (connection) => {
     const caseRecord = await caseRepository.getCase(connection, caseId);
     return readMonth(connection, caseRecord, day, getToday(context));
   });
+  return { month, summary: await getSharedCareSummary(context, caseId, endDate) };
 }
 
 /** Returns the 12 `months` that end with the month of `day`, and each child's total. */

@@ -1,3 +1,49 @@
+import { useState } from 'react';
+import { ActionTile } from '../../components/cards/ActionTile.js';
+import { useCase } from '../../context/CaseContext.js';
+import { useServiceContext, useToday } from '../../context/ServiceContext.js';
+import { getTapAction } from '../../domain/nightEntries.js';
+import { getPayerName } from '../../domain/nightLabels.js';
+import { useAction } from '../../hooks/useAction.js';
+import { usePlanAccess } from '../../hooks/usePlanAccess.js';
+import { useServiceQuery } from '../../hooks/useServiceQuery.js';
+import { logNights } from '../../services/nightLogService.js';
+import { listNights } from '../../services/nightService.js';
+import { NightSheet } from '../records/nights/NightSheet.js';
+import { useUndoToast } from '../records/nights/useUndoToast.js';
+
+/** Logs tonight in one tap. Once tonight has details, a tap opens them instead. */
 export function LogTonightTile() {
-  return null;
+  const context = useServiceContext();
+  const caseRecord = useCase();
+  const today = useToday();
+  const showUndoToast = useUndoToast();
+  const { requireEditAccess } = usePlanAccess();
+  const [editedRange, setEditedRange] = useState(null);
+  const nights = useServiceQuery(listNights, [caseRecord.id, today, today]).data?.nights ?? [];
+  const isLogged = nights.some((night) => night.status !== 'planned');
+  const tonight = { fromDay: today, toDay: today };
+
+  const logTonight = useAction(async () => {
+    const change = await logNights(context, caseRecord.id, tonight);
+    if (change.dateCount > 0) {
+      showUndoToast(`Tonight logged with ${getPayerName(caseRecord)}`, change);
+    }
+  });
+
+  const handlePress =
+    getTapAction(nights, caseRecord, today) === 'log'
+      ? requireEditAccess('nights', logTonight.run)
+      : () => setEditedRange(tonight);
+  return (
+    <>
+      <ActionTile
+        icon={isLogged ? 'checkmark-circle' : 'moon'}
+        tone={isLogged ? 'success' : 'brand'}
+        label={isLogged ? 'Edit tonight' : 'Log tonight'}
+        onPress={handlePress}
+      />
+      {editedRange && <NightSheet range={editedRange} onClose={() => setEditedRange(null)} />}
+    </>
+  );
 }

@@ -1,3 +1,98 @@
-export function NightsSummaryCard() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { SummaryCard } from '../../components/cards/SummaryCard.js';
+import { AppText } from '../../components/common/AppText.js';
+import { MessageBox } from '../../components/common/MessageBox.js';
+import { Touchable } from '../../components/common/Touchable.js';
+import { getErrorMessage } from '../../content/errorMessages/index.js';
+import { useCase } from '../../context/CaseContext.js';
+import { useToday } from '../../context/ServiceContext.js';
+import { formatCountRange, getBandLabel, getPayerName } from '../../domain/nightLabels.js';
+import { formatCount } from '../../domain/text.js';
+import { useServiceQuery } from '../../hooks/useServiceQuery.js';
+import { openSection } from '../../navigation/openSection.js';
+import { getSharedCareSummary } from '../../services/nightService.js';
+import { SPACING } from '../../styles/tokens.js';
+import { BandMeter } from '../records/nights/BandMeter.js';
+
+const SHORT_RECORDS_MESSAGE = 'Your records cover less than a year.';
+
+function describeFigure({ name, nightCount, band }, isNamed) {
+  const figure = `${formatCount(nightCount, 'night')}, ${getBandLabel(band).toLowerCase()}`;
+  return isNamed ? `${name}: ${figure}` : figure;
 }
+
+function LoadedCard({ caption, summary, onPress }) {
+  const { children, childrenAgree, coversFullYear, firstRecordedDate } = summary;
+  const shownChildren = childrenAgree ? children.slice(0, 1) : children;
+  const [{ band }] = children;
+  const figure = formatCountRange(children.map((child) => child.nightCount));
+  const isShort = firstRecordedDate !== null && !coversFullYear;
+  const label = [
+    caption,
+    ...shownChildren.map((child) => describeFigure(child, !childrenAgree)),
+    ...(isShort ? [SHORT_RECORDS_MESSAGE] : []),
+  ].join('. ');
+  return (
+    <Touchable label={label} onPress={onPress}>
+      <SummaryCard
+        caption={caption}
+        badgeLabel={children.every((child) => child.band === band) ? getBandLabel(band) : null}
+        figure={figure}
+        unit={figure === '1' ? 'night' : 'nights'}
+      >
+        {shownChildren.map((child) => (
+          <View key={child.childId} style={styles.child}>
+            {!childrenAgree && (
+              <AppText variant="label" color="onBrand">
+                {describeFigure(child, true)}
+              </AppText>
+            )}
+            <BandMeter nightCount={child.nightCount} background="brand" />
+          </View>
+        ))}
+        {isShort && (
+          <AppText variant="secondary" color="onBrand">
+            {SHORT_RECORDS_MESSAGE}
+          </AppText>
+        )}
+      </SummaryCard>
+    </Touchable>
+  );
+}
+
+export function NightsSummaryCard() {
+  const navigation = useNavigation();
+  const caseRecord = useCase();
+  const today = useToday();
+  const query = useServiceQuery(getSharedCareSummary, [caseRecord.id]);
+  const caption = `Nights with ${getPayerName(caseRecord)}, last 12 months`;
+  if (query.error) {
+    return (
+      <MessageBox
+        tone="error"
+        title="Your nights didn't load"
+        message={getErrorMessage(query.error)}
+        actions={[{ label: 'Try again', onPress: query.retry }]}
+      />
+    );
+  }
+  if (query.isLoading) {
+    return (
+      <SummaryCard caption={caption} figure="…">
+        <View style={styles.child}>
+          <BandMeter nightCount={0} background="brand" />
+        </View>
+      </SummaryCard>
+    );
+  }
+  return (
+    <LoadedCard
+      caption={caption}
+      summary={query.data}
+      onPress={() => openSection(navigation, 'nights', { date: today })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ child: { gap: 6, marginTop: SPACING.tiny } });

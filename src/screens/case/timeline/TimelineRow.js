@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { ListRow } from '../../../components/cards/ListRow.js';
+import { getLetterTitle } from '../../../content/letters/index.js';
+import { useCase } from '../../../context/CaseContext.js';
+import { useToday } from '../../../context/ServiceContext.js';
+import { summarizePayment } from '../../../domain/arrears.js';
+import { getCallTitle } from '../../../domain/callLabels.js';
+import { formatNearbyDay } from '../../../domain/dates.js';
+import { DOCUMENT_KIND_LABELS, getDeadlineBadge } from '../../../domain/documentLabels.js';
+import { formatPence } from '../../../domain/money.js';
+import { describeReceipts, getPaymentBadge } from '../../../domain/paymentLabels.js';
+import { describeWeek } from '../../../domain/timelineLabels.js';
+import { openSection } from '../../../navigation/openSection.js';
+import { BandChangeMarker } from './BandChangeMarker.js';
+
+// The month heading above a row gives the year.
+function formatSubtitle(date, detail) {
+  return [formatNearbyDay(date, date), detail].filter(Boolean).join(' · ');
+}
+
+function getWeekRow(entry, { caseRecord }) {
+  const { title, subtitle, missedLabel } = describeWeek(entry, caseRecord);
+  const badge = missedLabel && { label: missedLabel, tone: 'warning' };
+  return { icon: 'moon', title, subtitle, badge };
+}
+
+function getPaymentRow({ date, record, receipts }, { caseRecord, today }) {
+  const summary = summarizePayment(record, receipts, today);
+  const amountName = record.kind === 'openingBalance' ? 'opening balance' : 'due';
+  return {
+    icon: 'cash',
+    title: `${formatPence(record.amountDuePence)} ${amountName}`,
+    subtitle: formatSubtitle(date, describeReceipts(summary, caseRecord.role)),
+    badge: getPaymentBadge(summary, caseRecord.role),
+  };
+}
+
+function getCallRow({ date, record }) {
+  return {
+    icon: 'call',
+    title: getCallTitle(record),
+    subtitle: formatSubtitle(date, record.summary),
+    subtitleLineCount: 2,
+  };
+}
+
+function getDocumentRow({ date, record }, { today }) {
+  return {
+    icon: 'document-text',
+    title: record.title,
+    subtitle: formatSubtitle(date, DOCUMENT_KIND_LABELS[record.kind]),
+    badge: record.deadlineDate && getDeadlineBadge(record.deadlineDate, today),
+  };
+}
+
+function getLetterRow({ date, record }) {
+  return {
+    icon: 'mail',
+    title: getLetterTitle(record.templateKey),
+    subtitle: formatSubtitle(date, 'Your letter'),
+    badge: record.sentDate
+      ? { label: 'Sent', tone: 'success' }
+      : { label: 'Not sent', tone: 'neutral' },
+  };
+}
+
+const ROW_TYPES = {
+  nights: { getRow: getWeekRow },
+  payment: { getRow: getPaymentRow, routeName: 'PaymentEditor', idParam: 'paymentId' },
+  call: { getRow: getCallRow, routeName: 'CallEditor', idParam: 'callId' },
+  document: { getRow: getDocumentRow, routeName: 'Document', idParam: 'documentId' },
+  letter: { getRow: getLetterRow, routeName: 'LetterEditor', idParam: 'letterId' },
+};
+
+export const TimelineRow = memo(function TimelineRow({ entry }) {
+  const navigation = useNavigation();
+  const caseRecord = useCase();
+  const today = useToday();
+  const openMonth = () => openSection(navigation, 'nights', { date: entry.date });
+  if (entry.type === 'bandChange') {
+    return <BandChangeMarker entry={entry} onPress={openMonth} />;
+  }
+  const { getRow, routeName, idParam } = ROW_TYPES[entry.type];
+  const openRecord = () => navigation.navigate(routeName, { [idParam]: entry.id });
+  return (
+    <ListRow
+      {...getRow(entry, { caseRecord, today })}
+      onPress={routeName ? openRecord : openMonth}
+    />
+  );
+});

@@ -1,0 +1,23 @@
+import { useCase } from '../../../context/CaseContext.js';
+import { useServiceContext } from '../../../context/ServiceContext.js';
+import { formatCount } from '../../../domain/text.js';
+import { confirmPlannedNights } from '../../../services/nightLogService.js';
+import { useUndoToast } from './useUndoToast.js';
+
+/** Returns a function that confirms `unconfirmedDates`, except `missedDates`, and offers Undo. */
+export function useConfirmPlannedNights() {
+  const context = useServiceContext();
+  const { id: caseId } = useCase();
+  const showUndoToast = useUndoToast();
+  return async (unconfirmedDates, missedDates = []) => {
+    const stayedDates = unconfirmedDates
+      .map(({ date }) => date)
+      .filter((date) => !missedDates.includes(date));
+    const change = await confirmPlannedNights(context, caseId, { stayedDates, missedDates });
+    const outcomes = [
+      stayedDates.length > 0 && `${formatCount(stayedDates.length, 'night')} confirmed`,
+      missedDates.length > 0 && `${formatCount(missedDates.length, 'night')} didn't happen`,
+    ];
+    showUndoToast(outcomes.filter(Boolean).join(', '), change);
+  };
+}
