@@ -3,12 +3,19 @@ import { createOptionalTextSchema, createRequiredTextSchema, daySchema } from '.
 
 export const MAX_CHILD_COUNT = 12;
 export const DEFAULT_OTHER_PARENT_LABEL = 'the other parent';
+export const FIXED_ROLE_MESSAGE =
+  'This case has payments, so changing your role would reverse who owes what. If the roles have swapped, add a new case.';
 
-const childSchema = z.object({
-  id: z.string().optional(),
-  name: createRequiredTextSchema('Enter a first name or initials.', 40),
-  dateOfBirth: daySchema.nullable().default(null),
-});
+function createChildSchema(today) {
+  return z.object({
+    id: z.string().optional(),
+    name: createRequiredTextSchema('Enter a first name or initials.', 40),
+    dateOfBirth: daySchema
+      .refine((day) => day <= today, "Choose a date that isn't in the future.")
+      .nullable()
+      .default(null),
+  });
+}
 
 function rejectDuplicateNames(children, refinement) {
   const names = children.map((child) => child.name.toLowerCase());
@@ -23,16 +30,36 @@ function rejectDuplicateNames(children, refinement) {
   });
 }
 
-export const caseSchema = z.object({
-  nickname: createRequiredTextSchema('Give this case a name.', 40),
-  role: z.enum(['payer', 'receiver'], 'Choose whether you pay or receive.'),
-  serviceRef: createOptionalTextSchema(40),
-  otherParentLabel: createOptionalTextSchema(40).transform(
-    (label) => label ?? DEFAULT_OTHER_PARENT_LABEL,
-  ),
-  children: z
-    .array(childSchema)
-    .min(1, 'Add at least one child.')
-    .max(MAX_CHILD_COUNT, `A case can have up to ${MAX_CHILD_COUNT} children.`)
-    .superRefine(rejectDuplicateNames),
-});
+export function createCaseSchema(today) {
+  return z.object({
+    nickname: createRequiredTextSchema('Give this case a name.', 40),
+    role: z.enum(['payer', 'receiver'], 'Choose whether you pay or receive.'),
+    serviceRef: createOptionalTextSchema(40),
+    otherParentLabel: createOptionalTextSchema(40).transform(
+      (label) => label ?? DEFAULT_OTHER_PARENT_LABEL,
+    ),
+    children: z
+      .array(createChildSchema(today))
+      .min(1, 'Add at least one child.')
+      .max(MAX_CHILD_COUNT, `A case can have up to ${MAX_CHILD_COUNT} children.`)
+      .superRefine(rejectDuplicateNames),
+  });
+}
+
+// Phone keyboards vary the case and the style of quotation marks.
+function normalizeName(name) {
+  return name
+    .trim()
+    .toLowerCase()
+    .replace(/[‘’“”"]/g, "'")
+    .replace(/\s+/g, ' ');
+}
+
+export function createDeletionSchema(nickname) {
+  const message = `Type “${nickname}” to delete this case.`;
+  return z.object({
+    confirmation: z
+      .string(message)
+      .refine((text) => normalizeName(text) === normalizeName(nickname), message),
+  });
+}

@@ -1,16 +1,26 @@
-const OFFLINE_VALIDITY_MS = 7 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const OFFLINE_VALIDITY_DAYS = 7;
+
+// Covers a corrected clock. Beyond it, a clock set backwards would extend the offline period.
+const MAX_CLOCK_ROLLBACK_MS = DAY_MS;
+
+const CURRENT_STATES = ['trial', 'active', 'grace'];
+
+export function isCurrentPlan(entitlement) {
+  return CURRENT_STATES.includes(entitlement.state);
+}
 
 /**
  * Decides what an entitlement allows at the Date `now`:
  * `full`, `locked` (no plan), `expired` or `unconfirmed` (both read-only).
  */
 export function getPlanAccess(entitlement, now) {
-  if (entitlement.state === 'none') {
-    return 'locked';
-  }
-  if (entitlement.state === 'expired') {
-    return 'expired';
+  if (!isCurrentPlan(entitlement)) {
+    return entitlement.state === 'expired' ? 'expired' : 'locked';
   }
   const elapsedMs = now.getTime() - Date.parse(entitlement.lastCheckedAt);
-  return elapsedMs < OFFLINE_VALIDITY_MS ? 'full' : 'unconfirmed';
+  const isConfirmed =
+    elapsedMs > -MAX_CLOCK_ROLLBACK_MS && elapsedMs < OFFLINE_VALIDITY_DAYS * DAY_MS;
+  return isConfirmed ? 'full' : 'unconfirmed';
 }

@@ -1,20 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppStore, useServiceContext } from '../context/ServiceContext.js';
-import { getPlanAccess } from '../domain/planAccess.js';
+import { getCurrentAccess } from '../services/planService.js';
+
+// Route params must be serializable, so the action that led to the paywall waits here.
+const deferredActions = new WeakMap();
+
+/** Returns the action that `requireEditAccess` deferred, if any, and forgets it. */
+export function takeDeferredAction(context) {
+  const action = deferredActions.get(context);
+  deferredActions.delete(context);
+  return action;
+}
 
 /**
  * `requireEditAccess(planFeature, action)` returns a press handler that runs `action` with a
- * current plan, and opens the paywall without one.
+ * current plan. Otherwise it opens the Paywall route, which runs `action` once the plan is bought,
+ * restored or confirmed.
  */
 export function usePlanAccess() {
-  const { clock } = useServiceContext();
+  const context = useServiceContext();
   const navigation = useNavigation();
-  const access = useAppStore(({ settings }) => getPlanAccess(settings.entitlement, clock.now()));
-  const canEdit = access === 'full';
+  // useDayRollover updates the store on a timer, so this also follows the clock.
+  const access = useAppStore(() => getCurrentAccess(context));
 
   function requireEditAccess(planFeature, action) {
-    return canEdit ? action : () => navigation.navigate('Paywall', { planFeature });
+    return (...parameters) => {
+      if (getCurrentAccess(context) === 'full') {
+        return action(...parameters);
+      }
+      deferredActions.set(context, () => action(...parameters));
+      return navigation.navigate('Paywall', { planFeature });
+    };
   }
 
-  return { access, canEdit, requireEditAccess };
+  return { access, canEdit: access === 'full', requireEditAccess };
 }

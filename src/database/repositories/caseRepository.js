@@ -43,6 +43,15 @@ export const caseRepository = {
     );
   },
 
+  /** Counts a date once, however many children have a night on it. */
+  async countNightDates(connection, caseId) {
+    const { dateCount } = await connection.getFirst(
+      'SELECT COUNT(DISTINCT date) AS dateCount FROM nights WHERE caseId = ?',
+      [caseId],
+    );
+    return dateCount;
+  },
+
   /** Foreign keys cascade to every row of the case. */
   async deleteCase(connection, caseId) {
     await connection.run('DELETE FROM cases WHERE id = ?', [caseId]);
