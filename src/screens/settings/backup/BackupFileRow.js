@@ -1,0 +1,15 @@
+import { RowGroup } from '../../../components/cards/Card.js';
+import { ListRow } from '../../../components/cards/ListRow.js';
+import { formatFileSize } from '../../../domain/text.js';
+
+export function BackupFileRow({ name, sizeBytes }) {
+  return (
+    <RowGroup>
+      <ListRow
+        icon="document-lock"
+        title={name}
+        subtitle={`${formatFileSize(sizeBytes)} · encrypted`}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { IconButton } from '../../../components/common/IconButton.js';
+import { TextField } from '../../../components/forms/TextField.js';
+
+export function PassphraseField({ label, ...fieldProps }) {
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <TextField
+      label={label}
+      secureTextEntry={!isVisible}
+      autoCapitalize="none"
+      autoCorrect={false}
+      spellCheck={false}
+      accessory={
+        <IconButton
+          icon={isVisible ? 'eye-off' : 'eye'}
+          label={`${isVisible ? 'Hide' : 'Show'} ${label.toLowerCase()}`}
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+      {...fieldProps}
+    />
+  );
+}

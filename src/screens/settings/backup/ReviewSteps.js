@@ -1,0 +1,104 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../../components/common/Button.js';
+import { MessageBox } from '../../../components/common/MessageBox.js';
+import { Screen } from '../../../components/layout/Screen.js';
+import { useAppStore, useServiceContext } from '../../../context/ServiceContext.js';
+import { formatCount } from '../../../domain/text.js';
+import { useAction } from '../../../hooks/useAction.js';
+import { useConfirm } from '../../../hooks/useConfirm.js';
+import { useToast } from '../../../hooks/useToast.js';
+import { restoreBackup } from '../../../services/restoreService.js';
+import { BackupContents } from './BackupContents.js';
+import { ProgressScreen } from './ProgressScreen.js';
+
+const REPLACEMENT_STAGE = {
+  icon: 'refresh',
+  title: 'Restoring your records',
+  message: 'This only takes a moment.',
+};
+
+function createReplaceQuestion(caseCount) {
+  return {
+    title: 'Replace everything on this phone?',
+    message: `The ${formatCount(caseCount, 'case')} here now, with all records and documents, and your profile will be replaced by the backup. This can't be undone.`,
+    confirmLabel: 'Replace everything',
+    isDestructive: true,
+  };
+}
+
+export function CheckResultStep({ title, stagedBackup }) {
+  const navigation = useNavigation();
+  return (
+    <Screen title={title} footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <BackupContents summary={stagedBackup.summary}>
+        <MessageBox
+          tone="success"
+          title="This backup works"
+          message={
+            stagedBackup.hasNewerRecords
+              ? "It opens with that passphrase and nothing in it is damaged. It doesn't have the records you've added since."
+              : 'It opens with that passphrase and nothing in it is damaged.'
+          }
+        />
+      </BackupContents>
+    </Screen>
+  );
+}
+
+export function ReplaceStep({ title, stagedBackup, onFailed }) {
+  const context = useServiceContext();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const caseCount = useAppStore((state) => state.cases.length);
+  const isLockEnabled = useAppStore((state) => state.settings.lockEnabled);
+  const [isReplacing, setIsReplacing] = useState(false);
+
+  // The screens underneath would show records that are being replaced.
+  usePreventRemove(isReplacing, ({ data }) => {
+    if (data.action.type === 'RESET') {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const restore = useAction(
+    async () => {
+      const isFirstRun = caseCount === 0;
+      if (!isFirstRun && !(await confirm(createReplaceQuestion(caseCount)))) {
+        return;
+      }
+      setIsReplacing(true);
+      await restoreBackup(context, stagedBackup);
+      toast.showSuccess('Your records are restored');
+      // At first run, the root navigator swaps in the tabs as soon as a case exists.
+      if (!isFirstRun) {
+        navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
+      }
+    },
+    { onError: onFailed },
+  );
+
+  if (isReplacing) {
+    return <ProgressScreen title={title} stage={REPLACEMENT_STAGE} />;
+  }
+  return (
+    <Screen title={title} footer={<Button label="Restore this backup" onPress={restore.run} />}>
+      <BackupContents summary={stagedBackup.summary}>
+        {stagedBackup.hasNewerRecords && (
+          <MessageBox
+            tone="warning"
+            title="This phone has newer records"
+            message="Restoring will delete them. To keep a copy, go back and make a backup first."
+          />
+        )}
+        {!isLockEnabled && (
+          <MessageBox
+            icon="lock-open"
+            message="The app lock isn't part of a backup, and it's off on this phone. You can turn it on in Settings afterwards."
+          />
+        )}
+      </BackupContents>
+    </Screen>
+  );
+}
