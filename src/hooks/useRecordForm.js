@@ -74,8 +74,9 @@ export function useRecordForm({
     { onError: showSaveError },
   );
 
-  const isCorrected =
-    saveError?.code === 'validationFailed' && Object.keys(form.formState.errors).length === 0;
+  // Reading `errors` on every render subscribes to it.
+  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
+  const isCorrected = saveError?.code === 'validationFailed' && !hasFieldErrors;
 
   return {
     ...form,

@@ -59,13 +59,13 @@ export function LetterDetailsStep({ letter, openStep }) {
 
   return (
     <FormScreen
-      title={title}
+      title="Draft letter"
       form={{ ...form, saveError: form.saveError ?? autosave.error }}
       saveLabel="Read the letter"
       isReadOnly={!canEdit}
       headerAction={<DeleteLetterButton letter={letter} />}
     >
-      <StepHeader stepNumber={1} stepCount={2} title="What you want to say" />
+      <StepHeader stepNumber={1} stepCount={2} title={title} />
       {notice && <MessageBox message={notice} />}
       <Questions form={form} letter={letter} />
       <SectionHeading>From</SectionHeading>

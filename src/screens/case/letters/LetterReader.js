@@ -17,7 +17,7 @@ import { DeleteLetterButton } from './DeleteLetterButton.js';
 export function LetterReader({ letter, openStep }) {
   const context = useServiceContext();
   const { canEdit } = usePlanAccess();
-  const { title, subject } = LETTER_TEMPLATES[letter.templateKey];
+  const { subject } = LETTER_TEMPLATES[letter.templateKey];
   const { sender, recipient, reference } = letter.fields;
   const isSent = letter.status === 'final';
   const mainAction = useAction(() =>
@@ -33,7 +33,7 @@ export function LetterReader({ letter, openStep }) {
   );
   return (
     <Screen
-      title={title}
+      title={isSent ? 'Sent letter' : 'Draft letter'}
       headerAction={<DeleteLetterButton letter={letter} />}
       footer={canEdit ? footer : <ReadOnlyBanner />}
     >

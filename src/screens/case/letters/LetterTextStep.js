@@ -77,11 +77,11 @@ export function LetterTextStep({ letter, isOutdated, openStep }) {
 
   return (
     <Screen
-      title={getLetterTitle(letter.templateKey)}
+      title="Draft letter"
       headerAction={<DeleteLetterButton letter={letter} />}
       footer={canEdit ? footer : <ReadOnlyBanner />}
     >
-      <StepHeader stepNumber={2} stepCount={2} title="Check and send" />
+      <StepHeader stepNumber={2} stepCount={2} title={getLetterTitle(letter.templateKey)} />
       <LetterDeadlineNotice fields={letter.fields} />
       {isOutdated && (
         <MessageBox
