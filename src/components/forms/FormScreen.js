@@ -5,6 +5,12 @@ import { Screen } from '../layout/Screen.js';
 import { ReadOnlyBanner } from '../plan/ReadOnlyBanner.js';
 import { ReadOnlyFormContext } from './FormField.js';
 
+/** Repeats the first field error, because its field may be scrolled out of view. */
+function describeSaveError(error) {
+  const message = getErrorMessage(error);
+  return error.code === 'validationFailed' ? `Check above: ${message}` : message;
+}
+
 /** A Screen for a `useRecordForm` form. Paid editors pass `isReadOnly={!canEdit}`. */
 export function FormScreen({
   form,
@@ -15,7 +21,7 @@ export function FormScreen({
 }) {
   const footer = (
     <>
-      {form.saveError && <MessageBox tone="error" message={getErrorMessage(form.saveError)} />}
+      {form.saveError && <MessageBox tone="error" message={describeSaveError(form.saveError)} />}
       <Button label={saveLabel} isBusy={form.isSaving} onPress={form.save} />
     </>
   );
