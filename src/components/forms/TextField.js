@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { FONTS, SPACING, TEXT_STYLES } from '../../styles/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
+import { FocusedFieldContext } from '../layout/FieldScrollView.js';
 import { FieldFrame, useInputStyles } from './FieldFrame.js';
 
 /** `prefix` stands inside the box, and `accessory` beside it. `lineCount` above 1 is multiline. */
@@ -26,9 +27,17 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const setFocusedField = useContext(FocusedFieldContext);
+  const rowRef = useRef(null);
   const isMultiline = lineCount > 1;
 
+  function handleFocus() {
+    setIsFocused(true);
+    setFocusedField(rowRef.current);
+  }
+
   function handleBlur() {
+    setFocusedField((field) => (field === rowRef.current ? null : field));
     setIsFocused(false);
     onBlur?.();
   }
@@ -40,7 +49,7 @@ export function TextField({
       hint={hint}
       error={error}
     >
-      <View style={inputStyles.row}>
+      <View ref={rowRef} style={inputStyles.row}>
         <View
           style={[
             inputStyles.box,
@@ -54,7 +63,7 @@ export function TextField({
             aria-label={label}
             value={value ?? ''}
             onChangeText={onChange}
-            onFocus={() => setIsFocused(true)}
+            onFocus={handleFocus}
             onBlur={handleBlur}
             readOnly={isDisabled}
             multiline={isMultiline}

@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext.js';
 import { SIZES, SPACING } from '../../styles/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
+import { FieldScrollView } from './FieldScrollView.js';
 
 /** A scrolling column with the page's margins and gaps. */
 export function ScrollPage({ children, ...scrollProps }) {
   const styles = useStyles();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.page}
-      {...scrollProps}
-    >
+    <FieldScrollView contentContainerStyle={styles.page} {...scrollProps}>
       {children}
-    </ScrollView>
+    </FieldScrollView>
   );
 }
 

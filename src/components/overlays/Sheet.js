@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../styles/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
+import { FieldScrollView } from '../layout/FieldScrollView.js';
 import { ModalFrame } from './ModalFrame.js';
 import { Portal } from './Portal.js';
 
@@ -23,9 +24,7 @@ export function Sheet({ title, onClose, footer, children }) {
           </AppText>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
         {footer ? <View style={styles.content}>{footer}</View> : null}
       </ModalFrame>
     </Portal>
