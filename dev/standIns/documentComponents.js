@@ -20,9 +20,11 @@ function CameraPreview({ ref, onReady, onError }) {
   return <Image aria-hidden source={{ uri: CAMERA_SCENE_URI }} style={StyleSheet.absoluteFill} />;
 }
 
-function PhotoView({ path }) {
+function PhotoView({ path, contentFit = 'cover' }) {
   const { data: uri } = useFileUri(path);
-  return uri ? <Image aria-hidden source={{ uri }} style={StyleSheet.absoluteFill} /> : null;
+  return uri ? (
+    <Image aria-hidden source={{ uri }} resizeMode={contentFit} style={StyleSheet.absoluteFill} />
+  ) : null;
 }
 
 /** Draws no pages. The browser replaces it with a viewer that does. */

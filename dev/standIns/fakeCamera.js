@@ -13,20 +13,12 @@ export const CAMERA_SCENE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="
 
 /** Stands in for the `camera` adapter. `capturePhotoBytes` feeds the stand-in preview. */
 export function createFakeCamera(capturePhotoBytes) {
-  let isGranted = false;
   const camera = {
     /** The user's answer to the system's permission question. */
     willGrantPermission: true,
     isAvailable: true,
     capturePhotoBytes,
-    hasPermission: async () => isGranted,
-    async requestPermission() {
-      isGranted ||= camera.willGrantPermission;
-      return isGranted;
-    },
-    grantInSettings() {
-      isGranted = true;
-    },
+    requestPermission: async () => camera.willGrantPermission,
   };
   return camera;
 }

@@ -1,4 +1,5 @@
 import { countDaysBetween } from './dates.js';
+import { isPhoto } from './fileFormats.js';
 import { formatCount } from './text.js';
 
 const URGENT_DAY_COUNT = 3;
@@ -36,6 +37,17 @@ export const DEADLINE_ACTION_LABELS = {
   caseExaminer: 'Contact the Case Examiner',
 };
 
+const DEFAULT_DECISION_TITLES = {
+  firstCalculation: 'First calculation',
+  other: 'Decision',
+  reconsiderationNotice: 'Mandatory reconsideration notice',
+  complaintResponse: 'Final complaint response',
+};
+
+export function getDefaultDecisionTitle(decisionType) {
+  return DEFAULT_DECISION_TITLES[decisionType] ?? `${DECISION_TYPE_LABELS[decisionType]} decision`;
+}
+
 export function getStageLabel({ decisionType, decisionStage }) {
   return decisionType === 'complaintResponse' && decisionStage === 'appealed'
     ? 'With the Case Examiner'
@@ -55,9 +67,20 @@ export function getDeadlineBadge(deadlineDate, today) {
   return { label, tone: dayCount <= NEAR_DAY_COUNT ? 'warning' : 'brand' };
 }
 
+export function countPages(files) {
+  return files.reduce((total, file) => total + file.pageCount, 0);
+}
+
 /** Formats a document's `files` as "2 photos" or "3 pages". */
 export function describeFiles(files) {
-  const pageCount = files.reduce((total, file) => total + file.pageCount, 0);
-  const hasOnlyPhotos = files.every((file) => file.mimeType === 'image/jpeg');
-  return formatCount(pageCount, hasOnlyPhotos ? 'photo' : 'page');
+  return formatCount(countPages(files), files.every(isPhoto) ? 'photo' : 'page');
+}
+
+/** Formats the position of `files[index]` in its document as "Page 1" or "Pages 2 to 4". */
+export function getPageRangeLabel(files, index) {
+  const firstPageNumber = countPages(files.slice(0, index)) + 1;
+  const lastPageNumber = countPages(files.slice(0, index + 1));
+  return firstPageNumber === lastPageNumber
+    ? `Page ${firstPageNumber}`
+    : `Pages ${firstPageNumber} to ${lastPageNumber}`;
 }

@@ -1,6 +1,15 @@
 import { z } from 'zod';
-import { getStatutoryDeadline, listDecisionStages, requiresNoticeDate } from './decisionStages.js';
-import { DECISION_TYPE_LABELS, DOCUMENT_KIND_LABELS } from './documentLabels.js';
+import {
+  getCustomDeadlineDate,
+  getStatutoryDeadline,
+  listDecisionStages,
+  requiresNoticeDate,
+} from './decisionStages.js';
+import {
+  DECISION_TYPE_LABELS,
+  DOCUMENT_KIND_LABELS,
+  getDefaultDecisionTitle,
+} from './documentLabels.js';
 import { MAX_DOCUMENT_FILE_COUNT } from './documentLimits.js';
 import { createValidationError, parseInput } from './errors.js';
 import {
@@ -38,6 +47,7 @@ function createDocumentSchema(today) {
 
 function createDecisionSchema(today) {
   return createDocumentSchema(today).extend({
+    title: createOptionalTextSchema(),
     decisionType: z.enum(Object.keys(DECISION_TYPE_LABELS), 'Choose the kind of decision.'),
     decisionStage: z.string().nullish(),
     noticeDate: createRecordDaySchema(today).nullish(),
@@ -73,6 +83,7 @@ function parseDecision(input, today) {
   }
   return {
     ...decision,
+    title: decision.title ?? getDefaultDecisionTitle(decision.decisionType),
     noticeDate: decision.noticeDate ?? null,
     deadlineType: deadline?.deadlineType ?? null,
     deadlineDate: deadline ? (customDeadlineDate ?? deadline.deadlineDate) : null,
@@ -87,4 +98,14 @@ export function parseDocument(input, today) {
   return input.kind === 'decision'
     ? parseDecision(input, today)
     : { ...parseInput(createDocumentSchema(today), input), ...EMPTY_DECISION_COLUMNS };
+}
+
+/** Returns the input that `parseDocument` turns back into the saved `document`. */
+export function getDocumentInput(document) {
+  return {
+    ...document,
+    note: document.note ?? '',
+    customDeadlineDate: getCustomDeadlineDate(document),
+    hasDeadlineReminders: document.kind !== 'decision' || document.hasDeadlineReminders,
+  };
 }

@@ -14,6 +14,10 @@ const JPEG_MARKERS = { prefix: 0xff, startOfScan: 0xda, endOfImage: 0xd9 };
 // APP1 holds EXIF and XMP, APP13 holds IPTC, and COM holds free text.
 const JPEG_METADATA_MARKERS = [0xe1, 0xed, 0xfe];
 
+export function isPhoto(documentFile) {
+  return documentFile.mimeType === 'image/jpeg';
+}
+
 function readHead(bytes) {
   return String.fromCharCode(...bytes.subarray(0, SEARCH_WINDOW_BYTES));
 }

@@ -1,34 +1,62 @@
-import { AnnotationFlags, PDFBool, PDFDropdown, PDFName, PDFTextField } from '@cantoo/pdf-lib';
+import {
+  AnnotationFlags,
+  PDFBool,
+  PDFDropdown,
+  PDFHexString,
+  PDFName,
+  PDFTextField,
+} from '@cantoo/pdf-lib';
+
+// Lengths are PDF points.
+const MAX_FONT_SIZE = 10;
+const MIN_FONT_SIZE = 4;
+const FIELD_PADDING = 2;
 
 function isHidden(field) {
   const widgets = field.acroField.getWidgets();
   return widgets.length > 0 && widgets.every((widget) => widget.hasFlag(AnnotationFlags.Hidden));
 }
 
-/** Replaces each letter that `font` lacks with its unaccented form, such as "y" for "ŷ". */
-function removeUnsupportedAccents(text, font) {
-  const codePoints = new Set(font.getCharacterSet());
-  return text.replace(/[^\s]/gu, (character) =>
-    codePoints.has(character.codePointAt(0)) ? character : [...character.normalize('NFD')][0],
+/** Replaces each letter that `font` lacks with its unaccented form, such as "y" for "ŷ", or "?". */
+function replaceUnsupportedCharacters(text, font) {
+  const codePoints = font.getCharacterSet();
+  const isSupported = (character) => codePoints.includes(character.codePointAt(0));
+  return text.replace(
+    /\S/gu,
+    (character) => [character, character.normalize('NFD')[0]].find(isSupported) ?? '?',
   );
 }
 
-function refreshTextField(form, field) {
-  field.disableRichFormatting();
-  const text = field.getText() ?? '';
-  const font = form.getDefaultFont();
-  const codePoints = new Set(font.getCharacterSet());
-  const isDrawable = [...text.replace(/\s/g, '')].every((character) =>
-    codePoints.has(character.codePointAt(0)),
+// The standard font's metrics differ from those of the form's own, whose size may clip the text.
+function fitFontSize(widget, text, font) {
+  const { width, height } = widget.getRectangle();
+  const fontSize = Math.min(
+    MAX_FONT_SIZE,
+    (height - FIELD_PADDING) / font.heightAtSize(1),
+    (width - 2 * FIELD_PADDING) / font.widthOfTextAtSize(text.replace(/\s/g, ' '), 1),
   );
-  const hasCurrentAppearance =
-    !field.needsAppearancesUpdate() &&
-    form.acroForm.dict.lookup(PDFName.of('NeedAppearances')) !== PDFBool.True;
-  // The file's own font draws text that the standard font cannot.
-  if (isDrawable || !hasCurrentAppearance) {
-    field.removeMaxLength();
-    field.setText(removeUnsupportedAccents(text, font));
+  widget.setDefaultAppearance(`0 g /Helv ${Math.max(MIN_FONT_SIZE, fontSize).toFixed(1)} Tf`);
+}
+
+function hasCurrentAppearance(form, field) {
+  const needsAppearances = form.acroForm.dict.lookup(PDFName.of('NeedAppearances'));
+  return needsAppearances !== PDFBool.True && !field.needsAppearancesUpdate();
+}
+
+function redrawTextField(form, field) {
+  field.disableRichFormatting();
+  const font = form.getDefaultFont();
+  const text = field.getText() ?? '';
+  const drawableText = replaceUnsupportedCharacters(text, font);
+  // The file's own font has already drawn text that the standard font cannot.
+  if (drawableText !== text && hasCurrentAppearance(form, field)) {
+    return;
   }
+  if (!field.isMultiline()) {
+    field.acroField.getWidgets().forEach((widget) => fitFontSize(widget, drawableText, font));
+  }
+  field.acroField.setValue(PDFHexString.fromText(drawableText));
+  form.markFieldAsDirty(field.ref);
 }
 
 /**
@@ -41,7 +69,7 @@ export function flattenPdfForm(pdf) {
     if (isHidden(field)) {
       form.removeField(field);
     } else if (field instanceof PDFTextField) {
-      refreshTextField(form, field);
+      redrawTextField(form, field);
     } else if (field instanceof PDFDropdown) {
       form.markFieldAsDirty(field.ref);
     }

@@ -1,4 +1,5 @@
 import { documentRepository } from '../database/repositories/documentRepository.js';
+import { reminderRepository } from '../database/repositories/reminderRepository.js';
 import { formatShortDay } from '../domain/dates.js';
 import { listReminderTimes } from '../domain/deadlines.js';
 import { DEADLINE_ACTION_LABELS } from '../domain/documentLabels.js';
@@ -6,7 +7,7 @@ import { parseDocument } from '../domain/documentSchema.js';
 import { replaceLinkedReminders } from './linkedReminderService.js';
 import { reconcileNotifications } from './notificationService.js';
 import { assertCanEdit } from './planService.js';
-import { createChanges, getToday } from './recordStamps.js';
+import { createChanges, getTimestamp, getToday } from './recordStamps.js';
 
 /** Returns null when `document` needs no deadline reminders. */
 function getReminderTitle(document) {
@@ -50,6 +51,18 @@ export function reconcileDeadlineAlerts(context, document) {
   return reconcileNotifications(context, {
     requestPermission: listDeadlineReminders(context, document).length > 0,
   });
+}
+
+/** Resolves to the document's next unfinished reminder, or undefined. */
+export async function getNextReminder(context, caseId, documentId) {
+  const [reminder] = await context.database.read((connection) =>
+    reminderRepository.listRecords(connection, caseId, {
+      where: 'linkedId = ? AND NOT done AND at > ?',
+      parameters: [documentId, getTimestamp(context)],
+      limit: 1,
+    }),
+  );
+  return reminder;
 }
 
 async function writeDecisionChanges(context, connection, caseId, decision, fields) {

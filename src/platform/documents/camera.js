@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { adoptPhoto } from './adoptPhoto.js';
 
 export const camera = {
-  hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   /** Shows the system's question if it may still be asked. Resolves to true when granted. */
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
 };

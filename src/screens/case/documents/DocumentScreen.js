@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../../components/cards/Card.js';
+import { AppText } from '../../../components/common/AppText.js';
+import { Button } from '../../../components/common/Button.js';
+import { IconButton } from '../../../components/common/IconButton.js';
+import { SectionHeading } from '../../../components/common/SectionHeading.js';
+import { QueryScreen } from '../../../components/layout/QueryScreen.js';
+import { Screen } from '../../../components/layout/Screen.js';
+import { ReadOnlyBanner } from '../../../components/plan/ReadOnlyBanner.js';
+import { useCase } from '../../../context/CaseContext.js';
+import { useServiceContext } from '../../../context/ServiceContext.js';
+import { formatDay } from '../../../domain/dates.js';
+import {
+  DECISION_TYPE_LABELS,
+  describeFiles,
+  DOCUMENT_KIND_LABELS,
+} from '../../../domain/documentLabels.js';
+import { useAction } from '../../../hooks/useAction.js';
+import { useConfirm } from '../../../hooks/useConfirm.js';
+import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
+import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
+import { useToast } from '../../../hooks/useToast.js';
+import { deleteDocument, getDocument } from '../../../services/documentService.js';
+import { DeadlineSummary } from './DeadlineSummary.js';
+import { PageGrid } from './PageGrid.js';
+import { StageCard } from './StageCard.js';
+
+function DeleteButton({ document }) {
+  const context = useServiceContext();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const removeDocument = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Delete this document?',
+      message: `Its ${describeFiles(document.files)} and any reminders for it will be deleted from Tallykeep. Packs you've already made keep their copy. This can't be undone.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      // Leaving first keeps this screen from reloading a record that no longer exists.
+      navigation.goBack();
+      await deleteDocument(context, document.caseId, document.id);
+      toast.showSuccess('Document deleted');
+    }
+  });
+  return (
+    <Button
+      label="Delete document"
+      icon="trash"
+      variant="plainDestructive"
+      isCompact
+      onPress={removeDocument.run}
+    />
+  );
+}
+
+function DocumentDetails({ document }) {
+  const { id: documentId, files } = document;
+  const navigation = useNavigation();
+  const { canEdit, requireEditAccess } = usePlanAccess();
+  const kindLabel = DOCUMENT_KIND_LABELS[document.kind];
+  const details = [
+    DECISION_TYPE_LABELS[document.decisionType],
+    formatDay(document.documentDate),
+    describeFiles(files),
+  ];
+  const editDocument = requireEditAccess('documents', () =>
+    navigation.navigate('DocumentEditor', { documentId }),
+  );
+  return (
+    <Screen
+      title={kindLabel}
+      headerAction={<IconButton icon="pencil" label="Edit document" onPress={editDocument} />}
+    >
+      <ReadOnlyBanner />
+      <SectionHeading>
+        {document.title}
+        <AppText variant="secondary">{`\n${details.filter(Boolean).join(' · ')}`}</AppText>
+      </SectionHeading>
+      {document.deadlineDate && <DeadlineSummary decision={document} />}
+      {document.decisionStage && <StageCard decision={document} />}
+      <PageGrid
+        files={files}
+        onSelect={(initialIndex) => navigation.navigate('DocumentViewer', { files, initialIndex })}
+      />
+      {document.note && (
+        <Card>
+          <AppText variant="label">Notes</AppText>
+          <AppText selectable>{document.note}</AppText>
+        </Card>
+      )}
+      {canEdit && <DeleteButton document={document} />}
+    </Screen>
+  );
+}
+
+export function DocumentScreen({ route }) {
+  const { id: caseId } = useCase();
+  const query = useServiceQuery(getDocument, [caseId, route.params.documentId]);
+  return (
+    <QueryScreen title="Document" query={query}>
+      {(document) => <DocumentDetails document={document} />}
+    </QueryScreen>
+  );
+}
