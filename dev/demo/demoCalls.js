@@ -63,6 +63,7 @@ export async function insertDemoCalls(context, { caseRecord, today, yearCount })
   ].map((reminder) =>
     createDemoRecord(context, addDaysToDay(today, -4), {
       alertMinutesBefore: 0,
+      isManual: !reminder.linkedId,
       done: false,
       ...reminder,
     }),

@@ -29,6 +29,10 @@ export function isAwaitingDelivery({ at, done, notificationId }, now) {
   return !done && notificationId !== null && elapsedMs >= 0 && elapsedMs < MAX_DELIVERY_DELAY_MS;
 }
 
+export function getNotificationText({ title, at }, showsDetails) {
+  return showsDetails ? { title, body: formatTimestamp(at) } : NEUTRAL_TEXT;
+}
+
 /** Returns the earliest `maxCount` notifications, as `{ id, title, body, at }`. */
 export function planNotifications(reminders, { now, showsDetails, maxCount }) {
   return reminders
@@ -39,8 +43,6 @@ export function planNotifications(reminders, { now, showsDetails, maxCount }) {
     .map(({ reminder, at }) => ({
       id: reminder.id,
       at,
-      ...(showsDetails
-        ? { title: reminder.title, body: formatTimestamp(reminder.at) }
-        : NEUTRAL_TEXT),
+      ...getNotificationText(reminder, showsDetails),
     }));
 }

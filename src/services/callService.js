@@ -12,18 +12,24 @@ import { createChanges, createRecord, getTimestamp, getToday } from './recordSta
 const DEFAULT_FOLLOW_UP_DAY_COUNT = 7;
 const DEFAULT_FOLLOW_UP_TIME = '10:00';
 
-/** Lists calls that match `searchText`, latest first, each with its `followUpReminder` or null. */
-export function listCalls(context, caseId, searchText, limit) {
+/**
+ * Returns `{ calls, hasCalls }`. `calls` match `searchText`, latest first, and each has its
+ * `followUpReminder` or null. `hasCalls` ignores the search.
+ */
+export function getCallLog(context, caseId, searchText, limit) {
   const words = searchText.split(/\s+/).filter(Boolean);
   return context.database.read(async (connection) => {
     const calls = await callRepository.searchRecords(connection, caseId, words, limit);
     const followUpIds = calls.filter((call) => call.followUp).map(({ id }) => id);
     const reminders = await reminderRepository.listGenerated(connection, caseId, followUpIds);
     const remindersByCallId = new Map(reminders.map((reminder) => [reminder.linkedId, reminder]));
-    return calls.map((call) => ({
-      ...call,
-      followUpReminder: remindersByCallId.get(call.id) ?? null,
-    }));
+    return {
+      calls: calls.map((call) => ({
+        ...call,
+        followUpReminder: remindersByCallId.get(call.id) ?? null,
+      })),
+      hasCalls: calls.length > 0 || (await callRepository.countRecords(connection, caseId)) > 0,
+    };
   });
 }
 

@@ -1,3 +1,6 @@
+import { biometrics } from './biometrics.js';
+import { screenPrivacy } from './screenPrivacy.js';
+
 export function createLockAdapters() {
-  return {};
+  return { biometrics, screenPrivacy };
 }

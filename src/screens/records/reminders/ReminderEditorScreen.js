@@ -1,0 +1,125 @@
+import { useWatch } from 'react-hook-form';
+import { RowGroup } from '../../../components/cards/Card.js';
+import { Button } from '../../../components/common/Button.js';
+import { ChipField } from '../../../components/forms/ChipField.js';
+import { DateTimeField } from '../../../components/forms/DateField.js';
+import { FormField } from '../../../components/forms/FormField.js';
+import { FormScreen } from '../../../components/forms/FormScreen.js';
+import { SwitchRow } from '../../../components/forms/SwitchRow.js';
+import { TextField } from '../../../components/forms/TextField.js';
+import { QueryScreen } from '../../../components/layout/QueryScreen.js';
+import { useCase } from '../../../context/CaseContext.js';
+import { useServiceContext } from '../../../context/ServiceContext.js';
+import { getAlertTimestamp } from '../../../domain/notificationPlan.js';
+import { describeAlert, getAlertOptions } from '../../../domain/reminderLabels.js';
+import { useAction } from '../../../hooks/useAction.js';
+import { useConfirm } from '../../../hooks/useConfirm.js';
+import { useCurrentTimestamp } from '../../../hooks/useCurrentTimestamp.js';
+import { useRecordForm } from '../../../hooks/useRecordForm.js';
+import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
+import { useToast } from '../../../hooks/useToast.js';
+import {
+  createReminder,
+  deleteReminder,
+  getReminderInput,
+  updateReminder,
+} from '../../../services/reminderService.js';
+import { LinkField } from './LinkField.js';
+
+function getDeleteQuestion(isFollowUp) {
+  return {
+    title: 'Delete this reminder?',
+    message: isFollowUp
+      ? 'The call will be kept, but no longer marked for follow-up.'
+      : "You won't be alerted about it. This can't be undone.",
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  };
+}
+
+function AlertField({ form, storedMinutesBefore }) {
+  const now = useCurrentTimestamp();
+  const values = useWatch({ control: form.control });
+  return (
+    <FormField
+      form={form}
+      name="alertMinutesBefore"
+      component={ChipField}
+      label="Alert"
+      options={getAlertOptions(storedMinutesBefore)}
+      hint={describeAlert(getAlertTimestamp(values, new Date(now)), now)}
+    />
+  );
+}
+
+function ReminderForm({ title, reminderId, input }) {
+  const context = useServiceContext();
+  const caseId = useCase().id;
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { values: storedValues, isManual, isFollowUp } = input;
+  const form = useRecordForm({
+    defaultValues: storedValues,
+    successMessage: 'Reminder saved',
+    onSave: (values) =>
+      reminderId
+        ? updateReminder(context, caseId, reminderId, values)
+        : createReminder(context, caseId, values),
+  });
+  const deletion = useAction(async () => {
+    if (await confirm(getDeleteQuestion(isFollowUp))) {
+      await deleteReminder(context, caseId, reminderId);
+      toast.showSuccess('Reminder deleted');
+      form.closeScreen();
+    }
+  });
+
+  return (
+    <FormScreen title={title} form={form} saveLabel="Save reminder">
+      <FormField
+        form={form}
+        name="title"
+        component={TextField}
+        label="Title"
+        placeholder="What do you need to do?"
+      />
+      {reminderId && (
+        <RowGroup>
+          <FormField form={form} name="done" component={SwitchRow} icon="checkmark" label="Done" />
+        </RowGroup>
+      )}
+      <FormField form={form} name="at" component={DateTimeField} label="When" />
+      <AlertField form={form} storedMinutesBefore={storedValues.alertMinutesBefore} />
+      {(isManual || storedValues.link) && (
+        <FormField
+          form={form}
+          name="link"
+          component={LinkField}
+          savedLinkedId={storedValues.link?.linkedId}
+          isRemovable={isManual}
+        />
+      )}
+      {reminderId && (
+        <Button
+          label="Delete reminder"
+          icon="trash-outline"
+          variant="plainDestructive"
+          isCompact
+          onPress={deletion.run}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function ReminderEditorScreen({ route }) {
+  const reminderId = route.params?.reminderId ?? null;
+  const parameters = [useCase().id, reminderId];
+  const query = useServiceQuery(getReminderInput, parameters, { reloadOnChange: false });
+  const title = reminderId ? 'Reminder' : 'Add a reminder';
+  return (
+    <QueryScreen title={title} query={query}>
+      {(input) => <ReminderForm title={title} reminderId={reminderId} input={input} />}
+    </QueryScreen>
+  );
+}
