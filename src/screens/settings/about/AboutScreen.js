@@ -7,9 +7,8 @@ import { SectionHeading } from '../../../components/common/SectionHeading.js';
 import { Screen } from '../../../components/layout/Screen.js';
 import { PRIVACY_POLICY, TERMS_OF_USE } from '../../../content/legal.js';
 import { NOTICE_POINTS } from '../../../content/notice.js';
-import { RATE_TABLE } from '../../../content/rateTable.js';
+import { RATE_TABLE_DATE_TEXT } from '../../../content/rateText.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { formatShortDay } from '../../../domain/dates.js';
 import { SPACING } from '../../../styles/tokens.js';
 import { LinkRow } from '../LinkRow.js';
 
@@ -23,11 +22,7 @@ export function AboutScreen() {
         <AppText variant="secondary">{`Version ${appInfo.version}`}</AppText>
       </View>
       <RowGroup>
-        <ListRow
-          icon="stats-chart"
-          title="Maintenance rates"
-          subtitle={`In force from ${formatShortDay(RATE_TABLE.effectiveFrom)}. Last checked ${formatShortDay(RATE_TABLE.checkedOn)}.`}
-        />
+        <ListRow icon="stats-chart" title="Maintenance rates" subtitle={RATE_TABLE_DATE_TEXT} />
         <LinkRow icon={TERMS_OF_USE.icon} title={TERMS_OF_USE.title} routeName="Terms" />
         <LinkRow icon={PRIVACY_POLICY.icon} title={PRIVACY_POLICY.title} routeName="Privacy" />
       </RowGroup>

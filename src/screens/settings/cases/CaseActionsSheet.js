@@ -44,14 +44,14 @@ export function CaseActionsSheet({ caseRecord, isActive, onClose }) {
           <ListRow
             icon="folder-open"
             title="Reopen"
-            subtitle="Show it in the case switcher again"
+            subtitle="Show it again, and restart its alerts"
             onPress={() => changeCase.run(reopenCase, 'Case reopened')}
           />
         ) : (
           <ListRow
             icon="archive"
             title="Archive"
-            subtitle="Hide it, and keep its records"
+            subtitle="Hide it and stop its alerts. Records are kept."
             onPress={() => changeCase.run(archiveCase, 'Case archived')}
           />
         )}
