@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { SummaryCard } from '../../../components/cards/SummaryCard.js';
+import { AppText } from '../../../components/common/AppText.js';
+import { Badge } from '../../../components/common/Badge.js';
+import { Screen, ScrollPage } from '../../../components/layout/Screen.js';
+import { CALCULATOR_DISCLAIMER } from '../../../content/calculatorHelp.js';
+import { RATE_TABLE_DATE_TEXT } from '../../../content/rateText.js';
+import { useCase } from '../../../context/CaseContext.js';
+import {
+  createCalculatorValues,
+  evaluateCalculatorValues,
+} from '../../../domain/calculatorForm.js';
+import { RATE_TYPE_LABELS } from '../../../domain/calculatorLabels.js';
+import { formatPence } from '../../../domain/money.js';
+import { BenefitsField, ChildrenFields, IncomeField } from './CalculatorFields.js';
+import { CalculatorHelp } from './CalculatorHelp.js';
+import { EstimateDetails } from './EstimateDetails.js';
+import { LoggedNightsButton } from './LoggedNightsButton.js';
+
+// Past this scroll offset the summary card's figure is out of view, so the header repeats it.
+const SUMMARY_HIDDEN_OFFSET = 80;
+
+function EstimateCard({ estimate, hasError }) {
+  const prompt = hasError ? 'Check the figures below' : 'Enter an income to see the amount';
+  return (
+    <SummaryCard
+      caption="Estimated maintenance"
+      badgeLabel={estimate && RATE_TYPE_LABELS[estimate.rateType]}
+      figure={estimate ? formatPence(estimate.weeklyPence) : '£–'}
+      unit="a week"
+    >
+      <AppText variant="rowTitle" color="onBrand" aria-live="polite">
+        {estimate ? `About ${formatPence(estimate.monthlyPence)} a month` : prompt}
+      </AppText>
+    </SummaryCard>
+  );
+}
+
+export function CalculatorScreen({ navigation }) {
+  const caseChildCount = useCase().children.length;
+  const [values, setValues] = useState(() => createCalculatorValues(caseChildCount));
+  const [isSummaryHidden, setIsSummaryHidden] = useState(false);
+  const { estimate, incomeError, nightsErrors } = evaluateCalculatorValues(values);
+
+  const updateValues = (changes) => setValues((current) => ({ ...current, ...changes }));
+  const openArticle = (articleId) => navigation.push('Article', { articleId });
+
+  return (
+    <Screen
+      title="Calculator"
+      isScrollable={false}
+      headerAction={
+        isSummaryHidden &&
+        estimate && <Badge label={`${formatPence(estimate.weeklyPence)} a week`} />
+      }
+    >
+      <ScrollPage
+        keyboardDismissMode="on-drag"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setIsSummaryHidden(nativeEvent.contentOffset.y > SUMMARY_HIDDEN_OFFSET)
+        }
+      >
+        <EstimateCard estimate={estimate} hasError={[incomeError, ...nightsErrors].some(Boolean)} />
+        <IncomeField values={values} error={incomeError} onChange={updateValues} />
+        <ChildrenFields values={values} nightsErrors={nightsErrors} onChange={updateValues} />
+        <LoggedNightsButton onChange={updateValues} />
+        <BenefitsField values={values} onChange={updateValues} />
+        {estimate && <EstimateDetails estimate={estimate} onOpenArticle={openArticle} />}
+        <AppText variant="secondary">{`${RATE_TABLE_DATE_TEXT} ${CALCULATOR_DISCLAIMER}`}</AppText>
+        <CalculatorHelp onOpenArticle={openArticle} />
+      </ScrollPage>
+    </Screen>
+  );
+}

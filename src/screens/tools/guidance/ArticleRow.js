@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '../../../components/cards/ListRow.js';
+
+export function ArticleRow({ article }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={article.title}
+      subtitle={article.summary}
+      label={article.title}
+      accessibilityHint={article.summary}
+      hasChevron
+      onPress={() => navigation.navigate('Article', { articleId: article.id })}
+    />
+  );
+}
