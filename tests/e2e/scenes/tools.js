@@ -53,7 +53,8 @@ export const SCENES = [
       await openTool(page, 'Support');
       await captureScreen('support');
       await page.evaluate(() => {
-        globalThis.tallykeepDev.adapters.linking.canOpenUrls = false;
+        globalThis.tallykeepDev.adapters.linking.openUrl = (url) =>
+          Promise.reject(new Error(`No app handles url ${url}`));
       });
       await pressButton(page, 'Call 999');
       await captureScreen('support-link-failure');

@@ -1,0 +1,41 @@
+import {
+  fillField,
+  getButton,
+  getControl,
+  getVisibleText,
+  pressButton,
+} from './support/preview.js';
+import { setUpBrowser } from './support/setUpBrowser.js';
+import { enterIncome, openTool } from './support/tools.js';
+
+const openPreview = setUpBrowser();
+
+async function openToolOffline(name) {
+  const page = await openPreview({ demoCase: { role: 'payer', planState: 'none' } });
+  await page.context().setOffline(true);
+  await openTool(page, name);
+  return page;
+}
+
+test('the calculator works with no plan and no network', async () => {
+  const page = await openToolOffline('Calculator');
+
+  await enterIncome(page, '500');
+
+  await getVisibleText(page, '£80.00 a week').waitFor();
+});
+
+test('a guide can be found and read with no plan and no network', async () => {
+  const page = await openToolOffline('Guidance');
+
+  await fillField(page, 'Search the guides', 'DEO');
+  await pressButton(page, 'Money is being taken from my wages or bank');
+
+  await getControl(page, 'heading', 'From your wages').waitFor();
+});
+
+test('the support directory works with no plan and no network', async () => {
+  const page = await openToolOffline('Support');
+
+  await getButton(page, /^Call 0808 2000 247/).waitFor();
+});
