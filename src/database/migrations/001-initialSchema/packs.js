@@ -8,6 +8,7 @@ CREATE TABLE packs (
   rangeFrom TEXT NOT NULL,
   rangeTo TEXT NOT NULL,
   itemRefs TEXT NOT NULL,
+  includesContactDetails INTEGER NOT NULL CHECK (includesContactDetails IN (0, 1)),
   filePath TEXT NOT NULL,
   sizeBytes INTEGER NOT NULL,
   pageCount INTEGER NOT NULL

@@ -1,0 +1,81 @@
+import { getLetterTitle } from '../../content/letters/index.js';
+import { getCallTitle } from '../callLabels.js';
+import { formatDay, formatShortDay, formatTime, toDay } from '../dates.js';
+import { DOCUMENT_KIND_LABELS } from '../documentLabels.js';
+import { formatPence } from '../money.js';
+import { formatNightCounts } from '../nightLabels.js';
+import { formatCount } from '../text.js';
+import { isSchedule } from './packItems.js';
+
+export const SCHEDULE_TITLES = {
+  chronology: 'Chronology',
+  nights: 'Nights of shared care',
+  payments: 'Payments and arrears',
+  calls: 'Calls to the service',
+};
+
+export function formatPeriod({ rangeFrom, rangeTo }) {
+  return `${formatShortDay(rangeFrom)} to ${formatShortDay(rangeTo)}`;
+}
+
+function hasOnlyPhotos(files) {
+  return files.every(({ mimeType }) => mimeType === 'image/jpeg');
+}
+
+function describeDocument({ document, files }) {
+  const pageCount = files.reduce((total, file) => total + file.pageCount, 0);
+  const length = formatCount(pageCount, hasOnlyPhotos(files) ? 'photo' : 'page');
+  return {
+    title: document.title,
+    description: `${DOCUMENT_KIND_LABELS[document.kind]} · ${length}`,
+    date: document.documentDate,
+    hasOnlyPhotos: hasOnlyPhotos(files),
+  };
+}
+
+function describeLetterStatus({ status, sentDate }) {
+  if (sentDate) {
+    return `Letter sent ${formatShortDay(sentDate)}`;
+  }
+  return status === 'draft' ? 'Draft letter, not sent' : 'Letter, not marked as sent';
+}
+
+function describePayment({ payment }) {
+  const amount = formatPence(payment.amountDuePence);
+  return {
+    title: payment.kind === 'openingBalance' ? `Opening balance of ${amount}` : `${amount} due`,
+    description: `Payment · ${formatPence(payment.amountReceivedPence)} paid`,
+    date: payment.dueDate,
+  };
+}
+
+// Descriptions never hold the user's own text, so the index can draw them in a standard font.
+const ITEM_DESCRIBERS = {
+  chronology: () => ({ description: 'Events in this pack, in date order' }),
+  nights: ({ childTotals }) => ({
+    description: `${formatNightCounts(childTotals.map((child) => child.nightCount))} with the paying parent`,
+  }),
+  payments: ({ schedule }) => ({ description: formatCount(schedule.payments.length, 'payment') }),
+  calls: ({ calls }) => ({ description: formatCount(calls.length, 'call') }),
+  document: describeDocument,
+  letter: ({ letter }) => ({
+    title: getLetterTitle(letter.templateKey),
+    description: describeLetterStatus(letter),
+    date: letter.letterDate,
+  }),
+  night: ({ id }) => ({ title: `Night of ${formatDay(id)}`, description: 'One night', date: id }),
+  payment: describePayment,
+  call: ({ call }) => ({
+    title: getCallTitle(call),
+    description: `Call at ${formatTime(call.at)}`,
+    date: toDay(call.at),
+  }),
+};
+
+/** Returns an item's `title`, `description` and `dateText`, for the index and the builder. */
+export function describeItem(item, period) {
+  const fields = ITEM_DESCRIBERS[item.type](item);
+  return isSchedule(item)
+    ? { ...fields, title: SCHEDULE_TITLES[item.type], dateText: formatPeriod(period) }
+    : { ...fields, dateText: formatShortDay(fields.date) };
+}

@@ -1,0 +1,82 @@
+import { splitIntoWeeks, WEEKDAY_NAMES } from '../../domain/calendar.js';
+import { formatMonth } from '../../domain/dates.js';
+import { groupBy } from '../../domain/groupBy.js';
+import { markup } from '../html.js';
+import { renderTable, renderTypedText } from './sharedMarkup.js';
+
+// Keys are class names. They differ by fill and outline, so that they survive a photocopier.
+const LEGEND_LABELS = {
+  atTheTime: 'With the paying parent, recorded at the time',
+  later: 'With the paying parent, added later',
+  pattern: 'With the paying parent, from a pattern',
+  missed: 'Planned, but did not happen',
+  receiver: 'With the receiving parent',
+};
+
+export const COUNT_COLUMNS = [
+  'Nights with the paying parent',
+  'Recorded at the time',
+  'Added later',
+  'From a pattern',
+  'Did not happen',
+].map((heading) => ({ heading, className: 'number' }));
+
+export function listCountCells({ nightCount, atTheTimeCount, laterCount, patternCount, missedCount }) {
+  return [markup`<strong>${nightCount}</strong>`, atTheTimeCount, laterCount, patternCount, missedCount];
+}
+
+function getDayClassName({ kind, timing }) {
+  return timing ?? kind;
+}
+
+function renderDay(day) {
+  return day
+    ? markup`<td class="${getDayClassName(day)}">${Number(day.date.slice(8))}</td>`
+    : markup`<td></td>`;
+}
+
+function renderMonth({ monthStart, days }) {
+  return markup`<div class="month"><table>
+    <caption><strong>${formatMonth(monthStart)}</strong></caption>
+    <tr>${WEEKDAY_NAMES.map((name) => markup`<th>${name[0]}</th>`)}</tr>
+    ${splitIntoWeeks(days).map((week) => markup`<tr>${week.map(renderDay)}</tr>`)}
+  </table></div>`;
+}
+
+function renderLegend(months) {
+  const classNames = new Set(months.flatMap(({ days }) => days.map(getDayClassName)));
+  const entries = Object.entries(LEGEND_LABELS)
+    .filter(([className]) => classNames.has(className))
+    .map(
+      ([className, label]) =>
+        markup`<span class="legend-entry"><span class="swatch ${className}">12</span>${label}</span>`,
+    );
+  return markup`<div class="legend">${entries}</div>`;
+}
+
+function sumCounts(months) {
+  const countNames = ['nightCount', 'atTheTimeCount', 'laterCount', 'patternCount', 'missedCount'];
+  return Object.fromEntries(
+    countNames.map((name) => [name, months.reduce((total, month) => total + month[name], 0)]),
+  );
+}
+
+function renderYear(names, year, months) {
+  const rows = [
+    ...months.map((month) => ({ cells: [formatMonth(month.monthStart), ...listCountCells(month)] })),
+    { cells: [`Total shown for ${year}`, ...listCountCells(sumCounts(months))], isEmphasized: true },
+  ];
+  return markup`<div class="unbroken">
+    <h2>${year}: ${renderTypedText(names)}</h2>
+    ${renderLegend(months)}
+    <div>${months.map(renderMonth)}</div>
+    ${renderTable([{ heading: 'Month' }, ...COUNT_COLUMNS], rows)}
+  </div>`;
+}
+
+/** A calendar and the monthly totals for each year of one of a night schedule's `calendars`. */
+export function renderCalendars({ names, months }) {
+  return [...groupBy(months, ({ monthStart }) => monthStart.slice(0, 4))].map(([year, yearMonths]) =>
+    renderYear(names, year, yearMonths),
+  );
+}

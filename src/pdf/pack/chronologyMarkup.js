@@ -1,0 +1,39 @@
+import { formatShortDay } from '../../domain/dates.js';
+import { buildChronology } from '../../domain/pack/chronology.js';
+import { markup } from '../html.js';
+import {
+  renderDetail,
+  renderItemHeading,
+  renderRemark,
+  renderTable,
+  renderTypedText,
+} from './sharedMarkup.js';
+
+const COLUMNS = [
+  { heading: 'Date', className: 'date' },
+  { heading: 'Event' },
+  { heading: 'See item', className: 'number' },
+];
+
+function createEventRow({ date, title, detail, isKeyEvent, references }) {
+  const titleText = renderTypedText(title);
+  return {
+    cells: [
+      formatShortDay(date),
+      [
+        isKeyEvent ? markup`<strong>${titleText}</strong>` : titleText,
+        renderDetail(detail && renderTypedText(detail)),
+      ],
+      references.join(', '),
+    ],
+  };
+}
+
+export function renderChronology(item, { items }) {
+  const events = buildChronology(items);
+  return markup`${renderItemHeading(item)}
+    ${events.length > 0 && renderTable(COLUMNS, events.map(createEventRow))}
+    ${renderRemark(
+      'This lists only the records and documents in this pack, including any dated outside the period. Decisions and changes of band are in bold.',
+    )}`;
+}

@@ -1,0 +1,64 @@
+import { CONTEMPORANEOUS_DAY_COUNT } from '../../domain/pack/entryTiming.js';
+import { markup } from '../html.js';
+
+/** The user's own words: line breaks kept, and right-to-left text isolated from its neighbours. */
+export function renderTypedText(text) {
+  return markup`<span class="typed" dir="auto">${text}</span>`;
+}
+
+export function renderDetail(content) {
+  return content ? markup`<div class="detail">${content}</div>` : null;
+}
+
+export function renderRemark(text) {
+  return markup`<p class="remark">${text}</p>`;
+}
+
+export function renderHeading({ eyebrow, title, subtitle }) {
+  return markup`<div class="heading">
+    <div class="eyebrow">${eyebrow}</div>
+    <h1>${renderTypedText(title)}</h1>
+    ${subtitle && markup`<div>${subtitle}</div>`}
+  </div>`;
+}
+
+export function renderItemHeading({ reference, title, dateText }) {
+  return renderHeading({ eyebrow: `Item ${reference}`, title, subtitle: dateText });
+}
+
+/**
+ * `columns` are `{ heading, className }`, and `rows` are `{ cells, isEmphasized }`. The heading row
+ * is a `thead`, which repeats on each page.
+ */
+export function renderTable(columns, rows) {
+  const headings = columns.map(
+    ({ heading, className }) => markup`<th class="${className}">${heading}</th>`,
+  );
+  const renderRow = ({ cells, isEmphasized }) =>
+    markup`<tr class="${isEmphasized && 'emphasis'}">${cells.map(
+      (cell, index) => markup`<td class="${columns[index].className}">${cell}</td>`,
+    )}</tr>`;
+  return markup`<table class="data"><thead><tr>${headings}</tr></thead><tbody>${rows.map(renderRow)}</tbody></table>`;
+}
+
+/** Lists `{ label, value, isEmphasized }`, leaving out a null, undefined or false `value`. */
+export function renderFacts(facts, className) {
+  const rows = facts
+    .filter(({ value }) => (value ?? false) !== false)
+    .map(
+      ({ label, value, isEmphasized }) =>
+        markup`<tr class="${isEmphasized && 'emphasis'}"><th>${label}</th><td>${value}</td></tr>`,
+    );
+  return markup`<table class="facts ${className}">${rows}</table>`;
+}
+
+export const TIMING_COLUMN = { heading: 'Recorded', className: 'timing' };
+
+export function renderTimingRemark(...otherSentences) {
+  return renderRemark(
+    [
+      `“At the time” means recorded no more than ${CONTEMPORANEOUS_DAY_COUNT} days after the date, by the clock of the parent’s phone.`,
+      ...otherSentences,
+    ].join(' '),
+  );
+}
