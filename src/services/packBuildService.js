@@ -1,31 +1,15 @@
 import { packDraftRepository } from '../database/repositories/packDraftRepository.js';
 import { packRepository } from '../database/repositories/packRepository.js';
 import { AppError, parseInput } from '../domain/errors.js';
+import { findPackBlocker } from '../domain/pack/packBlockers.js';
 import { toItemRef } from '../domain/pack/packItems.js';
 import { createPackSchema } from '../domain/pack/packSchemas.js';
-import { MAX_PACK_BYTES } from '../domain/pack/packSize.js';
 import { getCaseFilePath, getTemporaryPath } from '../domain/storagePaths.js';
 import { assemblePack } from '../pdf/pack/assembly/assemblePack.js';
 import { createPackSections } from '../pdf/pack/createPackSections.js';
 import { loadPackContent } from './packContentService.js';
 import { assertCanEdit } from './planService.js';
 import { createRecord, getToday } from './recordStamps.js';
-
-function assertBuildable({ items, estimatedBytes }) {
-  if (estimatedBytes > MAX_PACK_BYTES) {
-    throw new AppError(
-      'packTooLarge',
-      `estimatedBytes must be <= ${MAX_PACK_BYTES}, received ${estimatedBytes}`,
-      { details: { estimatedBytes, maxBytes: MAX_PACK_BYTES } },
-    );
-  }
-  const { key, title, reference } = items.find((item) => item.isIncomplete) ?? {};
-  if (key) {
-    throw new AppError('packLetterIncomplete', `Item ${key} has missing details`, {
-      details: { itemKey: key, title, reference },
-    });
-  }
-}
 
 async function writePackFile(context, content, path, { signal, onProgress }) {
   const { printer, files, clock } = context;
@@ -48,11 +32,12 @@ async function writePackFile(context, content, path, { signal, onProgress }) {
 export async function buildPack(context, caseId, input, options = {}) {
   const { signal = new AbortController().signal, onProgress = () => {} } = options;
   assertCanEdit(context);
-  const packSchema = createPackSchema(getToday(context));
-  const content = await loadPackContent(context, caseId, parseInput(packSchema, input));
-  // Parsed again, because every selected record may have been deleted.
-  const selection = parseInput(packSchema, { ...input, itemRefs: content.items.map(toItemRef) });
-  assertBuildable(content);
+  const selection = parseInput(createPackSchema(getToday(context)), input);
+  const content = await loadPackContent(context, caseId, selection);
+  const blocker = findPackBlocker(content);
+  if (blocker) {
+    throw blocker;
+  }
   // The next launch empties the temporary directory, so even a crash leaves no partial file.
   const temporaryPath = getTemporaryPath(context.generateId());
   const filePath = getCaseFilePath(caseId, context.generateId(), 'pdf');
@@ -60,14 +45,17 @@ export async function buildPack(context, caseId, input, options = {}) {
   try {
     const fileFields = await writePackFile(context, content, temporaryPath, { signal, onProgress });
     await context.files.moveFile(temporaryPath, filePath);
-    const pack = createRecord(context, { ...selection, ...fileFields, filePath });
+    const itemRefs = content.items.map(toItemRef);
+    const pack = createRecord(context, { ...selection, ...fileFields, itemRefs, filePath });
     await context.database.write(async (connection) => {
       await packRepository.insertRecords(connection, caseId, [pack]);
       await packDraftRepository.deleteDraft(connection, caseId);
     });
     return pack;
   } catch (error) {
-    await Promise.allSettled([temporaryPath, filePath].map((path) => context.files.deletePath(path)));
+    await Promise.allSettled(
+      [temporaryPath, filePath].map((path) => context.files.deletePath(path)),
+    );
     throw error instanceof AppError
       ? error
       : new AppError('packWriteFailed', `Writing ${filePath} failed`, { cause: error });

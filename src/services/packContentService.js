@@ -22,7 +22,11 @@ const RECORD_LOADERS = {
     const filesByDocumentId = groupBy(files, (file) => file.documentId);
     return documents
       .filter(({ id }) => filesByDocumentId.has(id))
-      .map((document) => ({ id: document.id, document, files: filesByDocumentId.get(document.id) }));
+      .map((document) => ({
+        id: document.id,
+        document,
+        files: filesByDocumentId.get(document.id),
+      }));
   },
 
   async letter(connection, caseId, ids) {
@@ -73,7 +77,9 @@ const SCHEDULE_LOADERS = {
   },
 
   async payments(context, { id }, { rangeFrom, rangeTo }) {
-    return { schedule: await getPaymentSchedule(context, id, { fromDay: rangeFrom, toDay: rangeTo }) };
+    return {
+      schedule: await getPaymentSchedule(context, id, { fromDay: rangeFrom, toDay: rangeTo }),
+    };
   },
 
   calls: (context, { id }, period) =>

@@ -3,6 +3,7 @@ import { packItemRepository } from '../database/repositories/packItemRepository.
 import { isValidDay, toDay } from '../domain/dates.js';
 import { getLatestRecordDay } from '../domain/fieldSchemas.js';
 import { findContactDetails } from '../domain/pack/contactDetails.js';
+import { findPackBlocker } from '../domain/pack/packBlockers.js';
 import { getItemKey, RECORD_TYPES, toItemRef } from '../domain/pack/packItems.js';
 import { loadPackContent, loadRecordItems } from './packContentService.js';
 import { getToday } from './recordStamps.js';
@@ -86,6 +87,7 @@ export async function getPackPreview(context, caseId, draft) {
   const content = await loadPackContent(context, caseId, { ...draft, itemRefs });
   return {
     entries: content.items.map(toListEntry),
+    blocker: findPackBlocker(content),
     estimatedBytes: content.estimatedBytes,
     documentCount: content.items.filter(({ type }) => type === 'document').length,
     contactMatches: findContactDetails(content),

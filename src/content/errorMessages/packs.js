@@ -11,7 +11,7 @@ export const PACK_MESSAGES = {
     `Some details are missing from ${nameItem(details)}. Finish the letter, or leave it out.`,
   packFileUnreadable: (details) =>
     `Tallykeep couldn't read ${nameItem(details)}. Leave it out, or add the document again.`,
-  packPrintFailed: (details) =>
-    `Your phone couldn't make ${nameItem(details)}. Please try again.`,
-  packWriteFailed: "The PDF couldn't be saved. Check that your phone has free space, then try again.",
+  packPrintFailed: (details) => `Your phone couldn't make ${nameItem(details)}. Please try again.`,
+  packWriteFailed:
+    "The PDF couldn't be saved. Check that your phone has free space, then try again.",
 };

@@ -11,7 +11,12 @@ import { receiptRepository } from './receiptRepository.js';
 const ITEM_TABLES = {
   document: { tableName: 'documents', dateColumn: 'documentDate' },
   letter: { tableName: 'letters', dateColumn: 'letterDate' },
-  night: { tableName: 'nights', dateColumn: 'date', idColumn: 'date', filter: "status <> 'planned'" },
+  night: {
+    tableName: 'nights',
+    dateColumn: 'date',
+    idColumn: 'date',
+    filter: "status <> 'planned'",
+  },
   payment: { tableName: 'payments', dateColumn: 'dueDate' },
   call: { tableName: 'calls', dateColumn: 'at', toBound: (day) => toTimestamp(day, '00:00') },
 };

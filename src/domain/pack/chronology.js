@@ -49,7 +49,12 @@ function listPaymentEvents({ payment, title, date }) {
 }
 
 function createCallEvent({ id, at, summary }) {
-  return { id, date: toDay(at), title: `Call with the service at ${formatTime(at)}`, detail: summary };
+  return {
+    id,
+    date: toDay(at),
+    title: `Call with the service at ${formatTime(at)}`,
+    detail: summary,
+  };
 }
 
 function createItemEvent({ date, title, description }) {

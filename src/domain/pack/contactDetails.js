@@ -87,7 +87,9 @@ export function findContactDetails({ profile, statement, items }) {
   return sources
     .map(({ texts, ...source }) => {
       const normalizedTexts = texts.filter(Boolean).map(normalizeText);
-      const matches = terms.filter(({ value }) => normalizedTexts.some((text) => text.includes(value)));
+      const matches = terms.filter(({ value }) =>
+        normalizedTexts.some((text) => text.includes(value)),
+      );
       return { ...source, labels: [...new Set(matches.map(({ label }) => label))] };
     })
     .filter(({ labels }) => labels.length > 0);

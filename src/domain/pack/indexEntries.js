@@ -1,7 +1,7 @@
 import { getLetterTitle } from '../../content/letters/index.js';
 import { getCallTitle } from '../callLabels.js';
 import { formatDay, formatShortDay, formatTime, toDay } from '../dates.js';
-import { DOCUMENT_KIND_LABELS } from '../documentLabels.js';
+import { describeFiles, DOCUMENT_KIND_LABELS } from '../documentLabels.js';
 import { formatPence } from '../money.js';
 import { formatNightCounts } from '../nightLabels.js';
 import { formatCount } from '../text.js';
@@ -18,26 +18,17 @@ export function formatPeriod({ rangeFrom, rangeTo }) {
   return `${formatShortDay(rangeFrom)} to ${formatShortDay(rangeTo)}`;
 }
 
-function hasOnlyPhotos(files) {
-  return files.every(({ mimeType }) => mimeType === 'image/jpeg');
-}
-
 function describeDocument({ document, files }) {
-  const pageCount = files.reduce((total, file) => total + file.pageCount, 0);
-  const length = formatCount(pageCount, hasOnlyPhotos(files) ? 'photo' : 'page');
   return {
     title: document.title,
-    description: `${DOCUMENT_KIND_LABELS[document.kind]} · ${length}`,
+    description: `${DOCUMENT_KIND_LABELS[document.kind]} · ${describeFiles(files)}`,
     date: document.documentDate,
-    hasOnlyPhotos: hasOnlyPhotos(files),
+    hasOnlyPhotos: files.every(({ mimeType }) => mimeType === 'image/jpeg'),
   };
 }
 
-function describeLetterStatus({ status, sentDate }) {
-  if (sentDate) {
-    return `Letter sent ${formatShortDay(sentDate)}`;
-  }
-  return status === 'draft' ? 'Draft letter, not sent' : 'Letter, not marked as sent';
+function describeLetterStatus({ sentDate }) {
+  return sentDate ? `Letter sent ${formatShortDay(sentDate)}` : 'Draft letter, not marked as sent';
 }
 
 function describePayment({ payment }) {

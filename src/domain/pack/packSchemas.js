@@ -2,10 +2,7 @@ import { z } from 'zod';
 import { PACK_PURPOSES } from '../../content/packPurposes.js';
 import { createOptionalTextSchema, daySchema, MAX_BODY_LENGTH } from '../fieldSchemas.js';
 import { getWindowStart } from '../sharedCare.js';
-import { formatInteger } from '../text.js';
 import { getItemKey, RECORD_TYPES, SCHEDULE_TYPES } from './packItems.js';
-
-export const MAX_ITEM_COUNT = 1000;
 
 const itemRefsSchema = z
   .array(
@@ -51,12 +48,7 @@ export function createPackSchema(today) {
     .extend({
       rangeFrom: daySchema,
       rangeTo: daySchema.refine((day) => day <= today, 'Choose today or an earlier date.'),
-      itemRefs: itemRefsSchema
-        .refine((itemRefs) => itemRefs.length > 0, 'Choose at least one item for the pack.')
-        .refine(
-          (itemRefs) => itemRefs.length <= MAX_ITEM_COUNT,
-          `A pack can have up to ${formatInteger(MAX_ITEM_COUNT)} items.`,
-        ),
+      itemRefs: itemRefsSchema,
       includesContactDetails: z.boolean().default(false),
     })
     .refine(({ rangeFrom, rangeTo }) => rangeFrom <= rangeTo, {

@@ -21,8 +21,20 @@ export const COUNT_COLUMNS = [
   'Did not happen',
 ].map((heading) => ({ heading, className: 'number' }));
 
-export function listCountCells({ nightCount, atTheTimeCount, laterCount, patternCount, missedCount }) {
-  return [markup`<strong>${nightCount}</strong>`, atTheTimeCount, laterCount, patternCount, missedCount];
+export function listCountCells({
+  nightCount,
+  atTheTimeCount,
+  laterCount,
+  patternCount,
+  missedCount,
+}) {
+  return [
+    markup`<strong>${nightCount}</strong>`,
+    atTheTimeCount,
+    laterCount,
+    patternCount,
+    missedCount,
+  ];
 }
 
 function getDayClassName({ kind, timing }) {
@@ -63,8 +75,13 @@ function sumCounts(months) {
 
 function renderYear(names, year, months) {
   const rows = [
-    ...months.map((month) => ({ cells: [formatMonth(month.monthStart), ...listCountCells(month)] })),
-    { cells: [`Total shown for ${year}`, ...listCountCells(sumCounts(months))], isEmphasized: true },
+    ...months.map((month) => ({
+      cells: [formatMonth(month.monthStart), ...listCountCells(month)],
+    })),
+    {
+      cells: [`Total shown for ${year}`, ...listCountCells(sumCounts(months))],
+      isEmphasized: true,
+    },
   ];
   return markup`<div class="unbroken">
     <h2>${year}: ${renderTypedText(names)}</h2>
@@ -76,7 +93,7 @@ function renderYear(names, year, months) {
 
 /** A calendar and the monthly totals for each year of one of a night schedule's `calendars`. */
 export function renderCalendars({ names, months }) {
-  return [...groupBy(months, ({ monthStart }) => monthStart.slice(0, 4))].map(([year, yearMonths]) =>
-    renderYear(names, year, yearMonths),
+  return [...groupBy(months, ({ monthStart }) => monthStart.slice(0, 4))].map(
+    ([year, yearMonths]) => renderYear(names, year, yearMonths),
   );
 }

@@ -41,13 +41,27 @@ function renderTypedDetail(label, text) {
 function renderTotals(schedule, rangeFrom) {
   const asAtText = formatLongDay(schedule.asAtDay);
   const balanceFacts = [
-    { label: `Opening balance on ${formatLongDay(rangeFrom)}`, value: formatPence(schedule.openingBalancePence) },
+    {
+      label: `Opening balance on ${formatLongDay(rangeFrom)}`,
+      value: formatPence(schedule.openingBalancePence),
+    },
     { label: 'Plus amounts due in the period', value: formatPence(schedule.totalDuePence) },
     { label: 'Less amounts paid in the period', value: formatPence(schedule.totalPaidPence) },
-    { label: `Closing balance on ${asAtText}`, value: formatPence(schedule.closingBalancePence), isEmphasized: true },
-    { label: 'Arrears: shortfalls on payments past their due date', value: formatPence(schedule.arrearsPence), isEmphasized: true },
+    {
+      label: `Closing balance on ${asAtText}`,
+      value: formatPence(schedule.closingBalancePence),
+      isEmphasized: true,
+    },
+    {
+      label: 'Arrears: shortfalls on payments past their due date',
+      value: formatPence(schedule.arrearsPence),
+      isEmphasized: true,
+    },
     { label: 'Less credit from overpayments', value: formatOptionalPence(schedule.creditPence) },
-    { label: 'Plus due on the last day, not yet late', value: formatOptionalPence(schedule.dueOnLastDayPence) },
+    {
+      label: 'Plus due on the last day, not yet late',
+      value: formatOptionalPence(schedule.dueOnLastDayPence),
+    },
     { label: 'Less paid in advance', value: formatOptionalPence(schedule.advancePence) },
   ];
   return markup`${renderFacts(balanceFacts, 'amounts')}

@@ -1,6 +1,7 @@
 import {
   clip,
   endPath,
+  PDFName,
   popGraphicsState,
   pushGraphicsState,
   rectangle,
@@ -65,6 +66,7 @@ function fitPageToA4(page) {
   ];
   page.setMediaBox(...sheet);
   page.setCropBox(...sheet);
+  page.node.delete(PDFName.of('UserUnit'));
 }
 
 async function addPdfPages(pdf, bytes) {

@@ -18,7 +18,12 @@ function renderTitle({ titleLines, height }) {
 function getTitleBox(page, { height }) {
   const top = page.getHeight() - PAGE_MARGINS.top;
   const { left } = PAGE_MARGINS;
-  return { left, right: left + INDEX_COLUMNS.dateX - INDEX_COLUMNS.titleX, top, bottom: top - height };
+  return {
+    left,
+    right: left + INDEX_COLUMNS.dateX - INDEX_COLUMNS.titleX,
+    top,
+    bottom: top - height,
+  };
 }
 
 /**

@@ -37,7 +37,10 @@ function createBatches(sections) {
   for (let index = 0; index < shortSections.length; index += MAX_BATCH_SIZE) {
     batches.push(shortSections.slice(index, index + MAX_BATCH_SIZE));
   }
-  return [...batches, ...sections.filter((section) => !section.isShort).map((section) => [section])];
+  return [
+    ...batches,
+    ...sections.filter((section) => !section.isShort).map((section) => [section]),
+  ];
 }
 
 /**
