@@ -66,7 +66,7 @@ module.exports = {
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
     [
       'expo-notifications',
-      { icon: require.resolve('./src/assets/adaptive-icon.png'), color: BRAND_COLOR },
+      { icon: require.resolve('./src/assets/notification-icon.png'), color: BRAND_COLOR },
     ],
     // Its own Android backup rules would let the rest of the app's preferences be copied.
     ['expo-secure-store', { faceIDPermission: FACE_ID_PURPOSE, configureAndroidBackup: false }],

@@ -1,0 +1,279 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { rememberBackupKey } from '../../src/services/backupKeyService.js';
+import {
+  addCall,
+  createBackupBytes,
+  createContextWithRecords,
+  createTestKey,
+  listStoredFiles,
+  PASSPHRASE,
+  readAllData,
+  stageBytes,
+} from '../support/backupFixtures.js';
+import { fillField, openTabs, pressButton, renderApp } from '../support/renderApp.js';
+import { createContextWithCase, createTestContext } from '../support/testContext.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+let source;
+let backupBytes;
+
+beforeAll(async () => {
+  source = await createContextWithRecords('Backed-up case');
+  backupBytes = await createBackupBytes(source.context);
+});
+
+async function openBackupScreen(context) {
+  await renderApp(context);
+  await openTabs('Settings');
+  await pressButton(/^Back ?up.*, /);
+}
+
+async function createContextWithKey() {
+  const fixture = await createContextWithCase();
+  await rememberBackupKey(fixture.context, await createTestKey(fixture.context));
+  return fixture;
+}
+
+async function submitNewPassphrase(passphrase, confirmation = passphrase) {
+  await fillField('Passphrase', passphrase);
+  await fillField('Repeat passphrase', confirmation);
+  await pressButton('Make the backup');
+}
+
+async function chooseBackup(context, bytes = backupBytes) {
+  context.filePicker.queueSelection([{ name: 'backup.tallykeep', bytes }]);
+  await pressButton('Choose a backup file');
+}
+
+async function submitPassphrase(passphrase) {
+  await fillField('Passphrase', passphrase);
+  await pressButton('Open the backup');
+}
+
+async function openRestoreWithBackup() {
+  const { context } = await createContextWithRecords('Current case');
+  await openBackupScreen(context);
+  await pressButton(/^Restore from a backup/);
+  await chooseBackup(context);
+  return context;
+}
+
+function findRestoredHome() {
+  return screen.findByRole('button', { name: 'Switch case, now Backed-up case' });
+}
+
+describe('making a backup', () => {
+  test('saves a file that opens with the chosen passphrase', async () => {
+    const { context } = await createContextWithCase();
+    await openBackupScreen(context);
+
+    await pressButton('Back up now');
+    await submitNewPassphrase(PASSPHRASE);
+    await pressButton('Save to a folder');
+
+    expect(await screen.findByText('Today')).toBeOnTheScreen();
+    const [{ bytes }] = context.directoryPicker.savedFiles;
+    expect((await stageBytes(context, bytes)).summary.cases).toHaveLength(1);
+  });
+
+  test('shows a mismatch under the second field', async () => {
+    await openBackupScreen((await createContextWithCase()).context);
+
+    await pressButton('Back up now');
+    await submitNewPassphrase(PASSPHRASE, 'something else');
+
+    expect(
+      screen.getByRole('alert', { name: "The two passphrases don't match." }),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps the screen awake until Cancel, which returns to the typed passphrase', async () => {
+    const { context } = await createContextWithCase();
+    context.cipher.deriveKey = () => new Promise(() => {});
+    await openBackupScreen(context);
+    await pressButton('Back up now');
+    await submitNewPassphrase(PASSPHRASE);
+    expect(context.keepAwake.isActive).toBe(true);
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByLabelText('Passphrase')).toHaveDisplayValue(PASSPHRASE);
+    expect(context.keepAwake.isActive).toBe(false);
+  });
+
+  test('starts at once with a remembered key', async () => {
+    await openBackupScreen((await createContextWithKey()).context);
+
+    await pressButton('Back up now');
+
+    expect(await screen.findByRole('button', { name: 'Save to a folder' })).toBeOnTheScreen();
+  });
+
+  test('warns after 30 days when the passphrase differs from the last one', async () => {
+    const { context } = await createContextWithKey();
+    context.clock.advanceTime(30 * DAY_MS);
+    await openBackupScreen(context);
+
+    await pressButton('Back up now');
+    await submitNewPassphrase('another passphrase');
+
+    expect(
+      await screen.findByText("That isn't the passphrase you used last time"),
+    ).toBeOnTheScreen();
+  });
+
+  test('uses a changed passphrase', async () => {
+    const { context } = await createContextWithKey();
+    await openBackupScreen(context);
+
+    await pressButton(/^Change passphrase/);
+    await submitNewPassphrase('another passphrase');
+    await pressButton('Save to a folder');
+
+    const [{ bytes }] = context.directoryPicker.savedFiles;
+    await expect(stageBytes(context, bytes, 'another passphrase')).resolves.toBeDefined();
+  });
+
+  test('counts a shared file once the user confirms that it arrived', async () => {
+    await openBackupScreen((await createContextWithKey()).context);
+
+    await pressButton('Back up now');
+    await pressButton('Share');
+    await pressButton("Yes, it's there");
+
+    expect(await screen.findByText('Today')).toBeOnTheScreen();
+  });
+
+  test('deletes a file that the user leaves without saving', async () => {
+    const { context } = await createContextWithKey();
+    await openBackupScreen(context);
+    await pressButton('Back up now');
+    await screen.findByRole('button', { name: 'Share' });
+
+    await pressButton('Back');
+    await pressButton('Leave');
+
+    expect(await screen.findByText('Never')).toBeOnTheScreen();
+    expect(listStoredFiles(context)).toEqual([]);
+  });
+
+  test('can be retried after the disk was full', async () => {
+    const { context } = await createContextWithKey();
+    context.deviceStorage.availableBytes = 0;
+    await openBackupScreen(context);
+    await pressButton('Back up now');
+    await screen.findByText(/Free up at least 20 MB/);
+
+    context.deviceStorage.availableBytes = 10 ** 9;
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Save to a folder' })).toBeOnTheScreen();
+  });
+});
+
+describe('restoring', () => {
+  test('acceptance check 10: a wrong passphrase changes nothing, and the right one restores', async () => {
+    const context = await openRestoreWithBackup();
+    const currentData = await readAllData(context);
+
+    await submitPassphrase('wrong passphrase');
+
+    expect(await screen.findByText(/^Could not decrypt/)).toBeOnTheScreen();
+    expect(await readAllData(context)).toEqual(currentData);
+
+    await submitPassphrase(PASSPHRASE);
+    await pressButton('Restore this backup');
+    await pressButton('Replace everything');
+
+    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    expect(await findRestoredHome()).toBeOnTheScreen();
+    expect(await readAllData(context)).toEqual(await readAllData(source.context));
+  });
+
+  test('works at first run', async () => {
+    const context = await createTestContext({ planState: 'none' });
+    await renderApp(context);
+    await pressButton('Restore from a backup');
+    await pressButton('I understand and accept');
+
+    await chooseBackup(context);
+    await submitPassphrase(PASSPHRASE);
+    await pressButton('Restore this backup');
+
+    expect(await findRestoredHome()).toBeOnTheScreen();
+  });
+
+  test('continues when the app reports going to the background', async () => {
+    const context = await openRestoreWithBackup();
+    await submitPassphrase(PASSPHRASE);
+
+    await act(async () => context.appState.setState('background'));
+    await act(async () => context.appState.setState('active'));
+    await pressButton('Restore this backup');
+    await pressButton('Replace everything');
+
+    expect(await findRestoredHome()).toBeOnTheScreen();
+  });
+
+  test('deletes the decrypted files when the user leaves', async () => {
+    const context = await openRestoreWithBackup();
+    await submitPassphrase(PASSPHRASE);
+    await screen.findByRole('button', { name: 'Restore this backup' });
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(listStoredFiles(context, 'temporary')).toEqual([]));
+  });
+
+  test('says that nothing changed when the replacement fails', async () => {
+    const context = await openRestoreWithBackup();
+    jest.spyOn(context.files, 'moveFile').mockRejectedValue(new Error('EIO'));
+
+    await submitPassphrase(PASSPHRASE);
+    await pressButton('Restore this backup');
+    await pressButton('Replace everything');
+
+    expect(await screen.findByText(/Your records are as they were/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['foreign', () => Buffer.from('%PDF-1.7'), /isn't a Tallykeep backup/],
+    ['truncated', () => backupBytes.subarray(0, 500), /is incomplete/],
+    ['damaged', () => Buffer.concat([backupBytes, Buffer.alloc(1)]), /is damaged/],
+  ])('refuses a %s file before asking for the passphrase', async (name, getBytes, message) => {
+    const { context } = await createContextWithCase();
+    await openBackupScreen(context);
+    await pressButton(/^Restore from a backup/);
+
+    await chooseBackup(context, getBytes());
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+});
+
+test('checking a backup shows its cases and changes nothing', async () => {
+  const { context } = await createContextWithRecords('Current case');
+  const expectedData = await readAllData(context);
+  await openBackupScreen(context);
+
+  await pressButton(/^Check a backup/);
+  await chooseBackup(context);
+  await submitPassphrase(PASSPHRASE);
+
+  expect(await screen.findByText('This backup works')).toBeOnTheScreen();
+  expect(screen.getByText('Backed-up case')).toBeOnTheScreen();
+  expect(await readAllData(context)).toEqual(expectedData);
+});
+
+test("Home's prompt goes when the user postpones it", async () => {
+  const { context, caseId } = await createContextWithCase();
+  for (let index = 0; index < 20; index += 1) {
+    await addCall(context, caseId);
+  }
+  await renderApp(context);
+
+  await pressButton('Remind me later');
+
+  expect(screen.queryByText('Time for a backup')).toBeNull();
+});
