@@ -98,8 +98,9 @@ export function createCaseRepository({ tableName, columns, orderBy }) {
   }
 
   async function deleteRecords(connection, caseId, ids) {
+    // The unary plus makes SQLite look the IDs up instead of scanning the case's index.
     await connection.run(
-      `DELETE FROM ${tableName} WHERE caseId = ? AND id IN (SELECT value FROM json_each(?))`,
+      `DELETE FROM ${tableName} WHERE +caseId = ? AND id IN (SELECT value FROM json_each(?))`,
       [caseId, JSON.stringify(ids)],
     );
   }
