@@ -27,6 +27,10 @@ export function describeNextBand({ nextBand, nightsToNextBand }) {
     : 'This is the highest band';
 }
 
+export function describeCoverage(firstRecordedDate) {
+  return `Your records cover less than a year. The first night is ${formatShortDay(firstRecordedDate)}.`;
+}
+
 /** Formats as "12", or as "9–12" when the children's `counts` differ. */
 export function formatCountRange(counts) {
   const [lowest, highest] = [Math.min(...counts), Math.max(...counts)];

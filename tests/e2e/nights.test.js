@@ -29,7 +29,7 @@ test('a year of alternate weekends and a summer holiday takes at most 10 taps', 
   await pressButton(page, 'Usual pattern');
   await pressButton(page, 'Add 52 nights');
   await pressButton(page, 'Year view');
-  await pressButton(page, /^August 2026/);
+  await pressButton(page, /^Aug 2026/);
   await longPressDay(page, 'Mon 3 Aug');
   await pressDay(page, 'Sun 16 Aug');
   await pressButton(page, 'Log 14 nights');

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { loadDemoCase } from '../../dev/demo/loadDemoCase.js';
 import { createCall } from '../../src/services/callService.js';
 import { createTwoChildFixture, saveChoices } from '../support/nightFixtures.js';
 import { openTabs, pressButton, pressControl, renderApp } from '../support/renderApp.js';
+import { createTestContext } from '../support/testContext.js';
 
 async function openTimeline({ context }) {
   await renderApp(context);
@@ -47,4 +49,18 @@ describe('with a week of nights and a call', () => {
 
     expect(await screen.findByDisplayValue('Asked for a breakdown.')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['Payments', /^£400.00 due, Fri 1 Jan/, 'Amount due'],
+  ['Documents', /^Annual review decision, Mon 21 Dec/, /^Edit/],
+])('a row under %s opens its record', async (filterLabel, rowName, expectedLabel) => {
+  const context = await createTestContext();
+  await loadDemoCase(context, { yearCount: 1 });
+  await openTimeline({ context });
+
+  await pressControl('radio', filterLabel);
+  await pressButton(rowName);
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });

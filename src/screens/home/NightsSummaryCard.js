@@ -7,7 +7,12 @@ import { Touchable } from '../../components/common/Touchable.js';
 import { getErrorMessage } from '../../content/errorMessages/index.js';
 import { useCase } from '../../context/CaseContext.js';
 import { useToday } from '../../context/ServiceContext.js';
-import { formatCountRange, getBandLabel, getPayerName } from '../../domain/nightLabels.js';
+import {
+  describeCoverage,
+  formatCountRange,
+  getBandLabel,
+  getPayerName,
+} from '../../domain/nightLabels.js';
 import { formatCount } from '../../domain/text.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { openSection } from '../../navigation/openSection.js';
@@ -15,11 +20,8 @@ import { getSharedCareSummary } from '../../services/nightService.js';
 import { SPACING } from '../../styles/tokens.js';
 import { BandMeter } from '../records/nights/BandMeter.js';
 
-const SHORT_RECORDS_MESSAGE = 'Your records cover less than a year.';
-
-function describeFigure({ name, nightCount, band }, isNamed) {
-  const figure = `${formatCount(nightCount, 'night')}, ${getBandLabel(band).toLowerCase()}`;
-  return isNamed ? `${name}: ${figure}` : figure;
+function describeChild({ name, nightCount, band }) {
+  return `${name}: ${formatCount(nightCount, 'night')}, ${getBandLabel(band).toLowerCase()}`;
 }
 
 function LoadedCard({ caption, summary, onPress }) {
@@ -28,13 +30,8 @@ function LoadedCard({ caption, summary, onPress }) {
   const [{ band }] = children;
   const figure = formatCountRange(children.map((child) => child.nightCount));
   const isShort = firstRecordedDate !== null && !coversFullYear;
-  const label = [
-    caption,
-    ...shownChildren.map((child) => describeFigure(child, !childrenAgree)),
-    ...(isShort ? [SHORT_RECORDS_MESSAGE] : []),
-  ].join('. ');
   return (
-    <Touchable label={label} onPress={onPress}>
+    <Touchable accessibilityHint="Opens the nights calendar" onPress={onPress}>
       <SummaryCard
         caption={caption}
         badgeLabel={children.every((child) => child.band === band) ? getBandLabel(band) : null}
@@ -45,7 +42,7 @@ function LoadedCard({ caption, summary, onPress }) {
           <View key={child.childId} style={styles.child}>
             {!childrenAgree && (
               <AppText variant="label" color="onBrand">
-                {describeFigure(child, true)}
+                {describeChild(child)}
               </AppText>
             )}
             <BandMeter nightCount={child.nightCount} background="brand" />
@@ -53,7 +50,7 @@ function LoadedCard({ caption, summary, onPress }) {
         ))}
         {isShort && (
           <AppText variant="secondary" color="onBrand">
-            {SHORT_RECORDS_MESSAGE}
+            {describeCoverage(firstRecordedDate)}
           </AppText>
         )}
       </SummaryCard>

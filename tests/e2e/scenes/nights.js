@@ -1,6 +1,7 @@
 import { applyUsualPattern, longPressDay, pressDay } from '../support/nights.js';
 import {
   completeFirstRun,
+  fillField,
   getButton,
   openTabs,
   pickDate,
@@ -33,6 +34,13 @@ export const SCENES = [
       await pressButton(page, 'Year view');
       await captureScreen('nights-year');
       await pressButton(page, 'Back');
+      await pressDay(page, 'Wed 6 Jan');
+      await longPressDay(page, 'Wed 6 Jan');
+      await pressButton(page, 'Note or details');
+      await pressControl(page, 'radio', "Planned but didn't happen");
+      await fillField(page, 'Note', 'Cancelled by text that afternoon.');
+      await pressButton(page, 'Save');
+      await captureScreen('nights-missed');
       await openTabs(page, 'Case', 'Timeline');
       await captureScreen('timeline');
       await restartOn(page, '2027-01-25T10:00:00Z');

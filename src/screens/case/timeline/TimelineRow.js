@@ -9,7 +9,7 @@ import { getCallTitle } from '../../../domain/callLabels.js';
 import { formatNearbyDay } from '../../../domain/dates.js';
 import { DOCUMENT_KIND_LABELS, getDeadlineBadge } from '../../../domain/documentLabels.js';
 import { formatPence } from '../../../domain/money.js';
-import { describeReceipts, getPaymentBadge } from '../../../domain/paymentLabels.js';
+import { getPaymentBadge } from '../../../domain/paymentLabels.js';
 import { describeWeek } from '../../../domain/timelineLabels.js';
 import { openSection } from '../../../navigation/openSection.js';
 import { BandChangeMarker } from './BandChangeMarker.js';
@@ -31,7 +31,7 @@ function getPaymentRow({ date, record, receipts }, { caseRecord, today }) {
   return {
     icon: 'cash',
     title: `${formatPence(record.amountDuePence)} ${amountName}`,
-    subtitle: formatSubtitle(date, describeReceipts(summary, caseRecord.role)),
+    subtitle: formatSubtitle(date),
     badge: getPaymentBadge(summary, caseRecord.role),
   };
 }

@@ -30,8 +30,8 @@ function EmptyTimeline({ filter }) {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon="git-commit"
-      accentIcon="time"
+      icon="time"
+      accentIcon="trending-up"
       title={filter.value === 'all' ? 'Nothing here yet' : `No ${filter.label.toLowerCase()} yet`}
       message="Your nights, payments, calls, documents and letters line up here in date order, with a marker wherever the band changes."
     >

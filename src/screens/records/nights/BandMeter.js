@@ -21,7 +21,14 @@ export function BandMeter({ nightCount, background = 'surface' }) {
       {segments.map(({ band, nightSpan, filledFraction }) => (
         <View key={band.label} style={[styles.segment, { flex: nightSpan }]}>
           <View style={[styles.track, { backgroundColor: colors[track] }]}>
-            <View style={{ width: `${filledFraction * 100}%`, backgroundColor: colors[fill] }} />
+            {filledFraction > 0 && (
+              <View
+                style={[
+                  styles.fill,
+                  { width: `${filledFraction * 100}%`, backgroundColor: colors[fill] },
+                ]}
+              />
+            )}
           </View>
           <AppText variant="small" color={text} maxFontSizeMultiplier={1.15}>
             {band.label}
@@ -35,5 +42,6 @@ export function BandMeter({ nightCount, background = 'surface' }) {
 const styles = StyleSheet.create({
   meter: { flexDirection: 'row', gap: 3 },
   segment: { minWidth: 28, gap: SPACING.tiny },
+  fill: { minWidth: 7 },
   track: { height: 10, flexDirection: 'row', borderRadius: RADII.pill, overflow: 'hidden' },
 });

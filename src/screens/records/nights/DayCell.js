@@ -46,7 +46,7 @@ export const DayCell = memo(function DayCell({
       {...longPressProps}
       {...touchableProps}
     >
-      <View style={[styles.face, kindStyles[kind]]}>
+      <View style={[styles.face, isSelected && styles.selectedFace, kindStyles[kind]]}>
         <AppText
           variant={kind === 'empty' && !isToday ? 'caption' : 'label'}
           color={color}
@@ -81,6 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.tile - 1,
     borderWidth: 1,
   },
+  selectedFace: { backgroundColor: colors.brandTint },
   struckThrough: { textDecorationLine: 'line-through' },
   marks: { position: 'absolute', bottom: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
   ring: {
@@ -90,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.textPrimary,
   },
-  selectedRing: { borderWidth: 3, borderColor: colors.highlight },
+  selectedRing: { borderColor: colors.brandText },
   tick: {
     position: 'absolute',
     top: -4,
@@ -100,6 +101,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: colors.highlight,
+    backgroundColor: colors.brandText,
   },
 }));

@@ -3,7 +3,6 @@ import { Card } from '../../../components/cards/Card.js';
 import { AppText } from '../../../components/common/AppText.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
 import { splitIntoWeeks } from '../../../domain/calendar.js';
-import { formatMonth } from '../../../domain/dates.js';
 import { formatNightCounts, formatShortMonth } from '../../../domain/nightLabels.js';
 import { RADII, SPACING } from '../../../styles/tokens.js';
 import { useDayKindStyles } from './dayAppearance.js';
@@ -11,17 +10,14 @@ import { useDayKindStyles } from './dayAppearance.js';
 export function MiniMonth({ month, onPress }) {
   const styles = useStyles();
   const kindStyles = useDayKindStyles();
+  const title = formatShortMonth(month.monthStart);
   const nights = formatNightCounts(month.nightCounts);
   const getDayStyle = ({ kind }) => (kind === 'empty' ? styles.emptyDay : kindStyles[kind]);
   return (
-    <Card
-      label={`${formatMonth(month.monthStart)}, ${nights}`}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card label={`${title}, ${nights}`} onPress={onPress} style={styles.card}>
       <View>
-        <AppText variant="label" maxFontSizeMultiplier={1.25}>
-          {formatShortMonth(month.monthStart)}
+        <AppText variant="badge" maxFontSizeMultiplier={1.25}>
+          {title}
         </AppText>
         <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.25}>
           {nights}

@@ -20,12 +20,12 @@ function listOptions(caseRecord, unchangedLabel) {
 }
 
 /** `value` maps each child's ID to a choice. `unchangedLabel` offers the `unchanged` choice. */
-export function NightChoiceFields({ value, onChange, isFuture, unchangedLabel, isDisabled }) {
+export function NightChoiceFields({ value, onChange, isFuture, unchangedLabel }) {
   const caseRecord = useCase();
   const { children } = caseRecord;
   const firstChoice = value[children[0].id];
   const [isShared, setIsShared] = useState(children.every(({ id }) => value[id] === firstChoice));
-  const fieldProps = { options: listOptions(caseRecord, unchangedLabel), isDisabled };
+  const options = listOptions(caseRecord, unchangedLabel);
   const getQuestion = (name, isPlural) =>
     isFuture ? `Where will ${name} stay?` : `Where ${isPlural ? 'were' : 'was'} ${name}?`;
 
@@ -44,7 +44,7 @@ export function NightChoiceFields({ value, onChange, isFuture, unchangedLabel, i
     <>
       {isShared && children.length > 1 ? (
         <ChipField
-          {...fieldProps}
+          options={options}
           label={getQuestion('the children', true)}
           value={firstChoice}
           onChange={chooseForAll}
@@ -52,8 +52,8 @@ export function NightChoiceFields({ value, onChange, isFuture, unchangedLabel, i
       ) : (
         children.map(({ id, name }) => (
           <ChipField
-            {...fieldProps}
             key={id}
+            options={options}
             label={getQuestion(name, false)}
             value={value[id]}
             onChange={(choice) => onChange({ ...value, [id]: choice })}
@@ -62,12 +62,7 @@ export function NightChoiceFields({ value, onChange, isFuture, unchangedLabel, i
       )}
       {children.length > 1 && (
         <RowGroup>
-          <SwitchRow
-            label="Same for every child"
-            value={isShared}
-            isDisabled={isDisabled}
-            onChange={handleSharedChange}
-          />
+          <SwitchRow label="Same for every child" value={isShared} onChange={handleSharedChange} />
         </RowGroup>
       )}
     </>

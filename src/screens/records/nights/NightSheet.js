@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppText } from '../../../components/common/AppText.js';
 import { Button } from '../../../components/common/Button.js';
 import { MessageBox } from '../../../components/common/MessageBox.js';
@@ -10,12 +10,18 @@ import { getErrorMessage } from '../../../content/errorMessages/index.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { getCurrentChoice, getPayerChoice } from '../../../domain/nightEntries.js';
-import { formatNightRange, getPayerName } from '../../../domain/nightLabels.js';
+import {
+  capitalizeText,
+  describeNights,
+  formatNightRange,
+  getPayerName,
+} from '../../../domain/nightLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { DISCARD_QUESTION } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
+import { useToast } from '../../../hooks/useToast.js';
 import { saveNightDetails } from '../../../services/nightLogService.js';
 import { listNights } from '../../../services/nightService.js';
 import { NightChoiceFields } from './NightChoiceFields.js';
@@ -88,13 +94,18 @@ function NightForm({ title, range, records, onSaved, onClose }) {
   );
   return (
     <Sheet title={title} onClose={handleClose} footer={canEdit ? footer : <ReadOnlyBanner />}>
-      <NightChoiceFields
-        value={values.choicesByChildId}
-        onChange={(choicesByChildId) => updateValues({ choicesByChildId })}
-        isFuture={range.fromDay > today}
-        unchangedLabel={getUnchangedLabel(isSingleNight, initialValues)}
-        isDisabled={!canEdit}
-      />
+      {canEdit ? (
+        <NightChoiceFields
+          value={values.choicesByChildId}
+          onChange={(choicesByChildId) => updateValues({ choicesByChildId })}
+          isFuture={range.fromDay > today}
+          unchangedLabel={getUnchangedLabel(isSingleNight, initialValues)}
+        />
+      ) : (
+        <AppText variant="rowTitle">
+          {capitalizeText(describeNights(records.nights, caseRecord))}
+        </AppText>
+      )}
       {isSingleNight ? (
         <TextField
           label="Note"
@@ -123,6 +134,9 @@ export function NightSheet({ range, onClose, onSaved = onClose }) {
   const query = useServiceQuery(listNights, [caseId, range.fromDay, range.fromDay], {
     reloadOnChange: false,
   });
+  const toast = useToast();
+  // An earlier Undo would cover the Close button, and would change the rows under the form.
+  useEffect(() => toast.dismissToast(), [toast]);
   if (query.isLoading) {
     return null;
   }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/cards/Card.js';
 import { AppText } from '../../../components/common/AppText.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { Screen } from '../../../components/layout/Screen.js';
@@ -15,6 +16,13 @@ import { NightLegend } from './NightLegend.js';
 import { PeriodStepper } from './PeriodStepper.js';
 
 const TITLE = 'Year view';
+
+// Non-breaking spaces keep each month with its year when the title wraps.
+function formatPeriod(months) {
+  return [months[0], months.at(-1)]
+    .map(({ monthStart }) => formatShortMonth(monthStart).replace(' ', '\u00a0'))
+    .join(' to ');
+}
 
 function describeTotals(nightCounts, caseRecord) {
   const totals = nightCounts.map((nightCount) => formatCount(nightCount, 'night'));
@@ -35,16 +43,18 @@ export function NightYearScreen({ navigation, route }) {
     <QueryScreen title={TITLE} query={query}>
       {({ months, nightCounts }) => (
         <Screen title={TITLE}>
-          <PeriodStepper
-            title={`${formatShortMonth(months[0].monthStart)} to ${formatShortMonth(months.at(-1).monthStart)}`}
-            periodName="12 months"
-            day={lastMonthDay}
-            monthCount={months.length}
-            onChange={setLastMonthDay}
-          />
-          <AppText variant="caption" color="textSecondary" align="center">
-            {describeTotals(nightCounts, caseRecord)}
-          </AppText>
+          <Card style={styles.period}>
+            <PeriodStepper
+              title={formatPeriod(months)}
+              periodName="12 months"
+              day={lastMonthDay}
+              monthCount={months.length}
+              onChange={setLastMonthDay}
+            />
+            <AppText variant="caption" color="textSecondary" align="center">
+              {describeTotals(nightCounts, caseRecord)}
+            </AppText>
+          </Card>
           <View style={styles.months}>
             {months.map((month) => (
               <MiniMonth
@@ -62,5 +72,6 @@ export function NightYearScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  period: { gap: SPACING.tiny, paddingHorizontal: SPACING.tiny, paddingVertical: SPACING.small },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
 });

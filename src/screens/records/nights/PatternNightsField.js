@@ -87,6 +87,14 @@ export function PatternNightsField({ label, cycleDays, value, onChange, error, i
         isDisabled={isDisabled}
         onChange={(name) => name !== preset && onChange(PRESET_NIGHT_INDEXES[name])}
       />
+      <FieldFrame error={error}>
+        <CycleGrid
+          cycleDays={cycleDays}
+          value={value}
+          onChange={onChange}
+          isDisabled={isDisabled}
+        />
+      </FieldFrame>
       {preset === 'oneNight' && (
         <ChipField
           label="Which night?"
@@ -96,14 +104,6 @@ export function PatternNightsField({ label, cycleDays, value, onChange, error, i
           onChange={(weekdayIndex) => onChange(getWeeklyNightIndexes(weekdayIndex))}
         />
       )}
-      <FieldFrame error={error}>
-        <CycleGrid
-          cycleDays={cycleDays}
-          value={value}
-          onChange={onChange}
-          isDisabled={isDisabled}
-        />
-      </FieldFrame>
     </>
   );
 }

@@ -9,22 +9,37 @@ import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
 import { formatShortDay, parseDay, toDay } from '../../../domain/dates.js';
-import { describeNextBand, getBandLabel, getPayerName } from '../../../domain/nightLabels.js';
+import {
+  describeCoverage,
+  describeNextBand,
+  getBandLabel,
+  getPayerName,
+} from '../../../domain/nightLabels.js';
 import { WINDOW_DAY_COUNT } from '../../../domain/sharedCare.js';
-import { SIZES, SPACING } from '../../../styles/tokens.js';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../../../styles/tokens.js';
 import { BandMeter } from './BandMeter.js';
 
 function ChildFigure({ child, isNamed }) {
   const styles = useStyles();
   const caseRecord = useCase();
-  const unit = `${child.nightCount === 1 ? 'night' : 'nights'} with ${getPayerName(caseRecord)}`;
+  const unit = child.nightCount === 1 ? 'night' : 'nights';
   return (
     <View style={styles.figure}>
       <View style={styles.figureRow}>
-        <AppText variant="caption" color="textSecondary" style={styles.count}>
-          {isNamed && <AppText variant="strong">{`${child.name}: `}</AppText>}
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.screenTitle}
+          style={styles.count}
+        >
+          {isNamed && (
+            <AppText
+              variant="strong"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.screenTitle}
+            >{`${child.name}: `}</AppText>
+          )}
           <AppText variant="screenTitle">{child.nightCount}</AppText>
-          {` ${unit}`}
+          {isNamed ? ` ${unit}` : ` ${unit} with ${getPayerName(caseRecord)}`}
         </AppText>
         <Badge label={getBandLabel(child.band)} />
       </View>
@@ -63,7 +78,7 @@ function WindowPicker({ endDate, onChange }) {
         <Icon name="chevron-down" size={16} />
       </Touchable>
       {!isToday && (
-        <Touchable label="Count up to today" onPress={() => onChange(null)} style={styles.link}>
+        <Touchable label="Reset to today" onPress={() => onChange(null)} style={styles.link}>
           <AppText variant="label" color="brandText">
             Reset
           </AppText>
@@ -86,15 +101,24 @@ function WindowPicker({ endDate, onChange }) {
 /** `onChangeEndDate` receives a day, or null for today. */
 export function SharedCareHeader({ summary, onChangeEndDate }) {
   const styles = useStyles();
-  const { children, childrenAgree, coversFullYear, endDate } = summary;
+  const caseRecord = useCase();
+  const { children, childrenAgree, coversFullYear, firstRecordedDate, endDate } = summary;
   return (
     <Card style={styles.card}>
+      {!childrenAgree && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+        >{`Nights with ${getPayerName(caseRecord)}`}</AppText>
+      )}
       {(childrenAgree ? children.slice(0, 1) : children).map((child) => (
         <ChildFigure key={child.childId} child={child} isNamed={!childrenAgree} />
       ))}
       {!coversFullYear && (
-        <AppText variant="secondary" color="warning">
-          Your records cover less than a year.
+        <AppText variant="secondary" color={firstRecordedDate ? 'warning' : 'brandText'}>
+          {firstRecordedDate
+            ? describeCoverage(firstRecordedDate)
+            : 'No nights yet. Tap a date to log one, or add your usual pattern below.'}
         </AppText>
       )}
       <WindowPicker endDate={endDate} onChange={onChangeEndDate} />
@@ -109,8 +133,9 @@ const useStyles = createThemedStyles((colors) => ({
   count: { flexGrow: 1, flexShrink: 1, flexBasis: 140, lineHeight: 28 },
   windowRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: SPACING.gap,
+    columnGap: SPACING.small,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
