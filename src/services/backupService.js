@@ -40,7 +40,7 @@ async function createManifest(context) {
  * missingFileCount }`. `options` is `{ signal, onProgress(fraction) }`.
  */
 export async function createBackup(context, backupKey, options) {
-  const fileName = `Tallykeep-${format(context.clock.now(), 'yyyy-MM-dd-HHmmss')}.tallykeep`;
+  const fileName = `Backup-${format(context.clock.now(), 'yyyy-MM-dd-HHmmss')}.tallykeep`;
   const path = `${getTemporaryPath(context.generateId())}/${fileName}`;
   try {
     const { manifest, missingFileCount } = await createManifest(context);

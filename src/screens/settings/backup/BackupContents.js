@@ -30,7 +30,8 @@ export function BackupContents({ summary, children }) {
   return (
     <>
       <SummaryCard
-        caption={`Backup made at ${formatTime(createdAt)} on`}
+        caption="Backup made"
+        badgeLabel={formatTime(createdAt)}
         figure={formatShortDay(toDay(createdAt))}
       >
         <AppText variant="caption" color="onBrand">

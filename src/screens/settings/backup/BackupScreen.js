@@ -20,7 +20,7 @@ function LastBackupCard({ lastBackupAt, hasChangedRecords }) {
     <SummaryCard
       caption="Last backup"
       figure={formatBackupAge(lastBackupAt, today)}
-      badgeLabel={lastBackupAt && hasChangedRecords ? 'New records since' : null}
+      badgeLabel={lastBackupAt && hasChangedRecords ? 'Out of date' : null}
     >
       <AppText variant="caption" color="onBrand">
         {lastBackupAt ? formatTimestamp(lastBackupAt) : 'This phone holds your only copy.'}
@@ -52,12 +52,12 @@ export function BackupScreen({ navigation }) {
             <ListRow
               icon="checkmark-done"
               title="Check a backup"
-              subtitle="Make sure a file opens. Changes nothing."
+              subtitle="Make sure it opens and is complete."
               hasChevron
               onPress={() => navigation.navigate('CheckBackup')}
             />
             <ListRow
-              icon="refresh"
+              icon="download"
               title="Restore from a backup"
               subtitle="Replaces the records on this phone."
               hasChevron

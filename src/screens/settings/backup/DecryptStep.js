@@ -57,7 +57,7 @@ export function DecryptStep({ title, pickedFile, onStaged, onChooseAgain }) {
       <BackupFileRow name={pickedFile.name} sizeBytes={pickedFile.sizeBytes} />
       <PassphraseField
         label="Passphrase"
-        hint="The one you chose when you made this backup. Opening it can take a minute."
+        hint="The one you chose when you made this backup. Opening it can take a minute or two."
         error={isFieldError ? getErrorMessage(error) : undefined}
         value={passphrase}
         onChange={changePassphrase}

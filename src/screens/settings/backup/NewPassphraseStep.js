@@ -72,6 +72,11 @@ export function NewPassphraseStep({ title, purpose, onKeyCreated }) {
     <FormScreen title={title} form={form} saveLabel="Make the backup">
       <SectionHeading>{INTRODUCTIONS[purpose].heading}</SectionHeading>
       <AppText color="textSecondary">{INTRODUCTIONS[purpose].text}</AppText>
+      <MessageBox
+        tone="warning"
+        title="A forgotten passphrase can't be recovered"
+        message="Nobody can open the backup without it, not even us. Keep a note somewhere safe, away from this phone."
+      />
       <FormField
         form={form}
         name="passphrase"
@@ -88,11 +93,6 @@ export function NewPassphraseStep({ title, purpose, onKeyCreated }) {
         label="Repeat passphrase"
         enterKeyHint="done"
         onSubmitEditing={() => form.save()}
-      />
-      <MessageBox
-        tone="warning"
-        title="A forgotten passphrase can't be recovered"
-        message="Nobody can open the backup without it, not even us. Keep a note somewhere safe, away from this phone."
       />
     </FormScreen>
   );

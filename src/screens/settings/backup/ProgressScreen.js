@@ -10,7 +10,7 @@ export const KEY_DERIVATION_STAGE = {
   icon: 'key',
   title: 'Working out your key',
   message:
-    'This can take up to a minute, or two on an older phone. It is slow on purpose, to make your passphrase hard to guess. Keep Tallykeep open.',
+    'Keep Tallykeep open for a minute or two. This is slow on purpose, to make your passphrase hard to guess.',
 };
 
 /** `stage` is `{ icon, title, message }`. A null `fraction` shows a spinner instead of a bar. */

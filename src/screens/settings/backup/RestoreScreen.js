@@ -48,7 +48,7 @@ function OpenBackupFlow({ title, introduction, FinalStep }) {
 }
 
 const RESTORE_INTRODUCTION = {
-  icon: 'refresh',
+  icon: 'download',
   accentIcon: 'key',
   title: 'Bring your records back',
   message:
@@ -56,7 +56,7 @@ const RESTORE_INTRODUCTION = {
 };
 
 const CHECK_INTRODUCTION = {
-  icon: 'checkmark-done',
+  icon: 'shield-checkmark',
   accentIcon: 'key',
   title: 'Be sure it will work',
   message:

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { Button } from '../../../components/common/Button.js';
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { Screen } from '../../../components/layout/Screen.js';
-import { useAppStore, useServiceContext } from '../../../context/ServiceContext.js';
-import { formatCount } from '../../../domain/text.js';
+import { useAppStore, useServiceContext, useSetting } from '../../../context/ServiceContext.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { useToast } from '../../../hooks/useToast.js';
@@ -13,19 +12,18 @@ import { BackupContents } from './BackupContents.js';
 import { ProgressScreen } from './ProgressScreen.js';
 
 const REPLACEMENT_STAGE = {
-  icon: 'refresh',
+  icon: 'download',
   title: 'Restoring your records',
   message: 'This only takes a moment.',
 };
 
-function createReplaceQuestion(caseCount) {
-  return {
-    title: 'Replace everything on this phone?',
-    message: `The ${formatCount(caseCount, 'case')} here now, with all records and documents, and your profile will be replaced by the backup. This can't be undone.`,
-    confirmLabel: 'Replace everything',
-    isDestructive: true,
-  };
-}
+const REPLACE_QUESTION = {
+  title: 'Replace everything on this phone?',
+  message:
+    "Every case, record and document here now, and your profile, will be replaced by the backup. This can't be undone.",
+  confirmLabel: 'Replace everything',
+  isDestructive: true,
+};
 
 export function CheckResultStep({ title, stagedBackup }) {
   const navigation = useNavigation();
@@ -51,8 +49,8 @@ export function ReplaceStep({ title, stagedBackup, onFailed }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const toast = useToast();
-  const caseCount = useAppStore((state) => state.cases.length);
-  const isLockEnabled = useAppStore((state) => state.settings.lockEnabled);
+  const isFirstRun = useAppStore((state) => state.cases.length === 0);
+  const isLockEnabled = useSetting('lockEnabled');
   const [isReplacing, setIsReplacing] = useState(false);
 
   // The screens underneath would show records that are being replaced.
@@ -64,8 +62,7 @@ export function ReplaceStep({ title, stagedBackup, onFailed }) {
 
   const restore = useAction(
     async () => {
-      const isFirstRun = caseCount === 0;
-      if (!isFirstRun && !(await confirm(createReplaceQuestion(caseCount)))) {
+      if (!isFirstRun && !(await confirm(REPLACE_QUESTION))) {
         return;
       }
       setIsReplacing(true);

@@ -92,8 +92,8 @@ export function SaveBackupStep({ title, backup }) {
     <Screen title={title} footer={footer}>
       <EmptyState
         icon="shield-checkmark"
-        title="Now keep it somewhere safe"
-        message="Put it somewhere other than this phone, such as a cloud drive that only you can sign in to."
+        title="Ready to save"
+        message="Keep it away from this phone, such as in a cloud drive that only you can sign in to."
       />
       {backup.missingFileCount > 0 && (
         <MessageBox
