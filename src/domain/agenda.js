@@ -17,7 +17,7 @@ export function createPaymentEntry(summary) {
   return { id: summary.id, type: 'payment', at, record: summary };
 }
 
-function createDeadlineEntry(deadline) {
+export function createDeadlineEntry(deadline) {
   const at = toTimestamp(deadline.deadlineDate, END_OF_DAY);
   return { id: deadline.documentId, type: 'deadline', at, record: deadline };
 }

@@ -3,6 +3,7 @@ import { receiptRepository } from '../database/repositories/receiptRepository.js
 import { reminderRepository } from '../database/repositories/reminderRepository.js';
 import {
   COMING_UP_COUNT,
+  createDeadlineEntry,
   createPaymentEntry,
   createReminderEntry,
   selectComingUp,
@@ -33,29 +34,28 @@ async function listPaymentEntries(connection, caseId, today, limit) {
     .map(createPaymentEntry);
 }
 
-async function listOpenEntries(connection, caseId, today, limit) {
-  const reminders = await reminderRepository.listOpen(connection, caseId, limit);
-  const paymentEntries = await listPaymentEntries(connection, caseId, today, limit);
-  return sortEntries([...reminders.map(createReminderEntry), ...paymentEntries]).slice(0, limit);
+async function listOpenEntries(context, caseId, limit) {
+  const deadlines = await listOpenDeadlines(context, caseId);
+  const entries = await context.database.read(async (connection) => [
+    ...(await reminderRepository.listOpen(connection, caseId, limit)).map(createReminderEntry),
+    ...(await listPaymentEntries(connection, caseId, getToday(context), limit)),
+  ]);
+  return sortEntries([...deadlines.map(createDeadlineEntry), ...entries]).slice(0, limit);
 }
 
 /**
- * Returns `{ view, entries, hasDoneReminders }`. The `open` view has open reminders and payment due
- * dates, earliest first; the `done` view has done reminders, latest first.
+ * Returns `{ view, entries, hasDoneReminders }`. The `open` view has open reminders, deadlines and
+ * payment due dates, earliest first; the `done` view has done reminders, latest first.
  */
-export function getAgenda(context, caseId, view, limit) {
-  return context.database.read(async (connection) => {
-    const isDoneView = view === 'done';
-    const doneReminders = await reminderRepository.listDone(
-      connection,
-      caseId,
-      isDoneView ? limit : 1,
-    );
-    const entries = isDoneView
-      ? doneReminders.map(createReminderEntry)
-      : await listOpenEntries(connection, caseId, getToday(context), limit);
-    return { view, entries, hasDoneReminders: doneReminders.length > 0 };
-  });
+export async function getAgenda(context, caseId, view, limit) {
+  const isDoneView = view === 'done';
+  const doneReminders = await context.database.read((connection) =>
+    reminderRepository.listDone(connection, caseId, isDoneView ? limit : 1),
+  );
+  const entries = isDoneView
+    ? doneReminders.map(createReminderEntry)
+    : await listOpenEntries(context, caseId, limit);
+  return { view, entries, hasDoneReminders: doneReminders.length > 0 };
 }
 
 /** Returns Home's agenda entries: reminders and decision deadlines. */

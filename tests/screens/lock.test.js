@@ -155,6 +155,16 @@ describe('out of the foreground', () => {
     expect(queryHomeHeading()).toBeOnTheScreen();
   });
 
+  test('returning from an Android picker with no delay prompts exactly once', async () => {
+    await launchUnlocked(0);
+
+    await simulateBackgroundPeriod(5000);
+    await answerPrompt('success');
+
+    expect(biometrics.promptMessages).toHaveLength(2);
+    expect(queryHomeHeading()).toBeOnTheScreen();
+  });
+
   test('a clock that was set back locks', async () => {
     await launchUnlocked();
 

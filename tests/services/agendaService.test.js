@@ -62,6 +62,16 @@ test('a done reminder moves to the done view', async () => {
   expect([await listEntryIds('open'), await listEntryIds('done')]).toEqual([[], [reminderId]]);
 });
 
+test("the agenda lists a decision's deadline", async () => {
+  const demoCase = await loadDemoCase(context, { yearCount: 1 });
+
+  const { entries } = await getAgenda(context, demoCase.id, 'open', 30);
+
+  expect(entries.filter(({ type }) => type === 'deadline')).toMatchObject([
+    { record: { deadlineDate: '2027-01-20' } },
+  ]);
+});
+
 test("Home lists a decision's deadline once, followed by the next reminders", async () => {
   const demoCase = await loadDemoCase(context, { yearCount: 1 });
 

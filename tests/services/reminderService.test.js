@@ -1,9 +1,12 @@
+import { loadDemoCase } from '../../dev/demo/loadDemoCase.js';
 import { PLAN_STATES } from '../../dev/fakeBilling.js';
 import { setPlanState } from '../../dev/node/createNodeContext.js';
 import { toTimestamp } from '../../src/domain/dates.js';
 import { replaceLinkedReminders } from '../../src/services/linkedReminderService.js';
+import { listLinkTargets } from '../../src/services/reminderLinkService.js';
 import {
   deleteReminder,
+  getReminderInput,
   setReminderDone,
   updateReminder,
 } from '../../src/services/reminderService.js';
@@ -78,6 +81,19 @@ test("a link to another case's record is rejected", async () => {
     code: 'recordNotFound',
   });
 });
+
+test.each(['call', 'payment', 'document', 'letter'])(
+  'a link to a %s is described as it was listed',
+  async (linkedType) => {
+    const demoCase = await loadDemoCase(context, { yearCount: 1 });
+    const [link] = await listLinkTargets(context, demoCase.id, linkedType, 1);
+    const reminderId = await addTestReminder(context, demoCase.id, { link });
+
+    const { values } = await getReminderInput(context, demoCase.id, reminderId);
+
+    expect(values.link).toEqual({ ...link, linkedType, title: expect.any(String) });
+  },
+);
 
 test('an unchanged generated reminder keeps its done state when replaced', async () => {
   const link = { linkedType: 'document', linkedId: 'document-1' };

@@ -2,6 +2,7 @@ import {
   completeFirstRun,
   fillField,
   getButton,
+  getControl,
   openTabs,
   pressButton,
   pressControl,
@@ -21,15 +22,21 @@ export const SCENES = [
       await getButton(page, /^Send the school letter/).scrollIntoViewIfNeeded();
       await captureScreen('home-coming-up');
       await openTabs(page, 'Records', 'Calls');
+      await getButton(page, /^Caseworker 4471/)
+        .first()
+        .waitFor();
       await captureScreen('calls');
       await pressButton(page, /^Caseworker 4471/);
+      await getButton(page, 'Save call').waitFor();
       await captureScreen('call-editor');
       await pressButton(page, 'Back');
       await fillField(page, 'Search calls', 'zebra');
+      await getControl(page, 'heading', 'No calls match').waitFor();
       await captureScreen('calls-no-match');
       await page.evaluate(() => globalThis.tallykeepDev.setPlanState('expired'));
       await openTabs(page, 'Records', 'Calls');
       await pressButton(page, /^Caseworker 4471/);
+      await getControl(page, 'textbox', 'What was said').waitFor();
       await captureScreen('call-editor-read-only');
     },
   },
@@ -38,14 +45,18 @@ export const SCENES = [
     setup: { demoCase: { role: 'payer' } },
     async visitScreens(page, captureScreen) {
       await openTabs(page, 'Records', 'Reminders');
+      await getButton(page, 'Allow notifications').waitFor();
       await captureScreen('reminders');
       await pressButton(page, /^Chase the call-back/);
+      await getButton(page, 'Save reminder').waitFor();
       await captureScreen('reminder-editor');
       await pressButton(page, 'Back');
       await pressControl(page, 'radio', 'Done');
+      await getButton(page, /^Upload bank statements/).waitFor();
       await captureScreen('reminders-done');
       await pressButton(page, 'Add a reminder');
       await pressButton(page, 'Link a record');
+      await getButton(page, 'Show older').waitFor();
       await captureScreen('reminder-link-picker');
     },
   },
@@ -58,8 +69,10 @@ export const SCENES = [
       });
       await completeFirstRun(page);
       await openTabs(page, 'Records', 'Reminders');
+      await getControl(page, 'heading', 'No reminders yet').waitFor();
       await captureScreen('reminders-empty');
       await openTabs(page, 'Calls');
+      await getControl(page, 'heading', 'No calls yet').waitFor();
       await captureScreen('calls-empty');
       await pressButton(page, 'Add a call');
       await pressButton(page, 'Save call');

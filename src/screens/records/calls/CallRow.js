@@ -12,7 +12,7 @@ export function CallRow({ call, now, onPress }) {
   const title = getCallTitle(call);
   const description = describeCall(call, toDay(now));
   const badge = getFollowUpBadge(call.followUpReminder, now);
-  const label = [title, description, badge?.label, call.summary].filter(Boolean).join(', ');
+  const label = [title, description, call.summary, badge?.label].filter(Boolean).join(', ');
   return (
     <Touchable label={label} onPress={onPress} style={styles.row}>
       <IconTile name="call" />

@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 import { ListRow } from '../../../components/cards/ListRow.js';
 import { Icon } from '../../../components/common/Icon.js';
 import { Touchable } from '../../../components/common/Touchable.js';
+import { DeadlineRow } from '../../../components/reminders/DeadlineRow.js';
+import { ReminderRow } from '../../../components/reminders/ReminderRow.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { isOverdue } from '../../../domain/agenda.js';
 import { formatNearbyDay, toDay } from '../../../domain/dates.js';
 import { formatPence } from '../../../domain/money.js';
 import { getPaymentBadge } from '../../../domain/paymentLabels.js';
-import { formatNearbyTimestamp, getReminderIcon } from '../../../domain/reminderLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { setReminderDone } from '../../../services/reminderService.js';
@@ -60,23 +61,16 @@ function PaymentRow({ entry, now }) {
   );
 }
 
-function ReminderRow({ entry, now }) {
-  const navigation = useNavigation();
-  const reminder = entry.record;
+export function AgendaRow({ entry, now }) {
+  if (entry.type === 'deadline') {
+    return <DeadlineRow entry={entry} />;
+  }
+  if (entry.type === 'payment') {
+    return <PaymentRow entry={entry} now={now} />;
+  }
   return (
-    <ListRow
-      icon={getReminderIcon(reminder)}
-      tone={isOverdue(entry, now) ? 'error' : 'brand'}
-      title={reminder.title}
-      subtitle={formatNearbyTimestamp(reminder.at, toDay(now))}
-      accessory={<DoneCheckbox reminder={reminder} />}
-      onPress={() => navigation.navigate('ReminderEditor', { reminderId: reminder.id })}
-    />
+    <ReminderRow entry={entry} now={now} accessory={<DoneCheckbox reminder={entry.record} />} />
   );
-}
-
-export function AgendaRow(props) {
-  return props.entry.type === 'payment' ? <PaymentRow {...props} /> : <ReminderRow {...props} />;
 }
 
 const styles = StyleSheet.create({

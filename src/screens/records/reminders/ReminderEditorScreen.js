@@ -85,7 +85,13 @@ function ReminderForm({ title, reminderId, input }) {
       />
       {reminderId && (
         <RowGroup>
-          <FormField form={form} name="done" component={SwitchRow} icon="checkmark" label="Done" />
+          <FormField
+            form={form}
+            name="done"
+            component={SwitchRow}
+            icon="checkmark-circle"
+            label="Done"
+          />
         </RowGroup>
       )}
       <FormField form={form} name="at" component={DateTimeField} label="When" />
