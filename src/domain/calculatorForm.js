@@ -6,10 +6,10 @@ import {
   compareSharedCareBands,
   DAYS_PER_YEAR,
 } from './calculator.js';
-import { formatPence, MAX_AMOUNT_PENCE, parsePence } from './money.js';
+import { formatPence, parsePence } from './money.js';
 
 // A yearly income can exceed the limit on recorded amounts and still be under the weekly cap.
-const MAX_INCOME_PENCE = MAX_AMOUNT_PENCE * 100;
+const MAX_INCOME_PENCE = 1_000_000_000;
 
 const NIGHTS_MESSAGE = `Enter a whole number of nights, from 0 to ${DAYS_PER_YEAR}.`;
 

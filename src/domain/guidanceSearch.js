@@ -1,6 +1,6 @@
 import { ARTICLES } from '../content/guidance/index.js';
 
-export const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_LENGTH = 100;
 
 const STOP_WORDS = new Set(
   'a about am an and are can do does ex for has have he her his how i if im in is it ive me my of on or she the their they to we what when why with'.split(
@@ -85,8 +85,12 @@ export function searchArticles(query) {
     .map(({ article }) => article);
 }
 
-/** `role` is `payer`, `receiver` or `all`. A blank `query` lists the articles in reading order. */
-export function listArticles({ query, role }) {
-  const articles = query.trim() === '' ? ARTICLES : searchArticles(query);
+function listTopicArticles(topic) {
+  return ARTICLES.filter((article) => topic === 'all' || article.topic === topic);
+}
+
+/** `role` and `topic` may be `all`. A `query` searches every topic. */
+export function listArticles({ query, role, topic }) {
+  const articles = query.trim() === '' ? listTopicArticles(topic) : searchArticles(query);
   return articles.filter(({ audience }) => role === 'all' || [role, 'both'].includes(audience));
 }

@@ -60,7 +60,21 @@ test('any text is a valid query', () => {
 });
 
 test("a role filter keeps that role's articles and the shared ones", () => {
-  const audiences = listArticles({ query: '', role: 'payer' }).map(({ audience }) => audience);
+  const audiences = listArticles({ query: '', role: 'payer', topic: 'all' }).map(
+    ({ audience }) => audience,
+  );
 
   expect(new Set(audiences)).toEqual(new Set(['payer', 'both']));
+});
+
+test('a topic filter keeps only that topic', () => {
+  const articles = listArticles({ query: '', role: 'all', topic: 'Safety and special cases' });
+
+  expect(articles.map(({ id }) => id)).toEqual(['domestic-abuse', 'abroad', 'courts-and-nations']);
+});
+
+test('a query ignores the topic filter', () => {
+  const articles = listArticles({ query: 'DEO', role: 'all', topic: 'The amount' });
+
+  expect(articles.map(({ id }) => id)).toEqual(['deduction-orders']);
 });

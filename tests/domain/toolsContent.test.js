@@ -1,4 +1,4 @@
-import { CALCULATOR_HELP } from '../../src/content/calculatorHelp.js';
+import { BENEFITS_HELP, CALCULATOR_HELP } from '../../src/content/calculatorHelp.js';
 import { ARTICLES, getArticle } from '../../src/content/guidance/index.js';
 import { LETTER_TEMPLATES } from '../../src/content/letters/index.js';
 import { NATIONS, SUPPORT_ENTRIES } from '../../src/content/supportDirectory.js';
@@ -58,7 +58,9 @@ describe.each(ARTICLES)('article $id', (article) => {
 });
 
 test('every calculator help topic names an existing article', () => {
-  const articles = Object.values(CALCULATOR_HELP).map(({ articleId }) => getArticle(articleId));
+  const articles = [BENEFITS_HELP, ...CALCULATOR_HELP].map(({ articleId }) =>
+    getArticle(articleId),
+  );
 
   expect(articles).not.toContain(undefined);
 });

@@ -55,7 +55,7 @@ test('the official source opens in the browser', async () => {
 test('with no plan, the letter link opens the paywall', async () => {
   await openComplaintArticle();
 
-  await pressButton(/Start this letter/);
+  await pressButton(/^Start a letter, Complaint/);
 
   expect(await screen.findByRole('button', { name: /free trial/ })).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test('with no plan, the letter link opens the paywall', async () => {
 test('with a plan, the letter link starts a draft of that template', async () => {
   await openComplaintArticle({ planState: 'active' });
 
-  await pressButton(/Start this letter/);
+  await pressButton(/^Start a letter, Complaint/);
 
   expect(await screen.findByRole('heading', { name: 'Complaint' })).toBeOnTheScreen();
 });

@@ -33,7 +33,6 @@ import { DOMESTIC_ABUSE_ARTICLE } from './safety/domesticAbuse.js';
 const TOPICS = [
   {
     topic: 'The amount',
-    icon: 'calculator',
     articles: [
       CALCULATION_ARTICLE,
       ANNUAL_REVIEW_ARTICLE,
@@ -49,7 +48,6 @@ const TOPICS = [
   },
   {
     topic: 'Children and care',
-    icon: 'people',
     articles: [
       MORE_NIGHTS_ARTICLE,
       FEWER_NIGHTS_ARTICLE,
@@ -61,7 +59,6 @@ const TOPICS = [
   },
   {
     topic: 'Payments and arrears',
-    icon: 'cash',
     articles: [
       PAYMENT_METHODS_ARTICLE,
       MISSED_PAYMENT_ARTICLE,
@@ -74,7 +71,6 @@ const TOPICS = [
   },
   {
     topic: 'Challenging CMS',
-    icon: 'scale',
     articles: [
       RECONSIDERATION_ARTICLE,
       LATE_RECONSIDERATION_ARTICLE,
@@ -85,14 +81,15 @@ const TOPICS = [
   },
   {
     topic: 'Safety and special cases',
-    icon: 'shield-checkmark',
     articles: [DOMESTIC_ABUSE_ARTICLE, ABROAD_ARTICLE, COURTS_AND_NATIONS_ARTICLE],
   },
 ];
 
-/** In reading order. Each article also has its topic's name and icon. */
-export const ARTICLES = TOPICS.flatMap(({ articles, ...topicFields }) =>
-  articles.map((article) => ({ ...article, ...topicFields })),
+export const TOPIC_NAMES = TOPICS.map(({ topic }) => topic);
+
+/** In reading order. */
+export const ARTICLES = TOPICS.flatMap(({ topic, articles }) =>
+  articles.map((article) => ({ ...article, topic })),
 );
 
 export function getArticle(articleId) {

@@ -27,7 +27,9 @@ export const VARIATION_LIMIT =
 
 function describeBand(band, index, bands) {
   const deduction =
-    index === bands.length - 1 ? `, then ${RATES.topBandDeduction} a week more for each child` : '';
+    index === bands.length - 1
+      ? `, then a further ${RATES.topBandDeduction} a week off for each such child`
+      : '';
   return `- **${describeBandNights(band)}:** ${band.label} off${deduction}.`;
 }
 

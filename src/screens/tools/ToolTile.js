@@ -26,7 +26,7 @@ export function ToolTile({ icon, title, description, isFilled = false, style, on
         <AppText
           variant={isFilled ? 'caption' : 'secondary'}
           color={textColor}
-          maxFontSizeMultiplier={isFilled ? 2 : 1.6}
+          maxFontSizeMultiplier={1.6}
         >
           {description}
         </AppText>

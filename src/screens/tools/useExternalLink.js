@@ -4,8 +4,9 @@ import { AppText } from '../../components/common/AppText.js';
 import { Sheet } from '../../components/overlays/Sheet.js';
 import { useServiceContext } from '../../context/ServiceContext.js';
 
+// iOS can also reject a call link when the user cancels its prompt, so the title blames nothing.
 const FALLBACK_TEXT = {
-  call: { title: "Couldn't start the call", instruction: 'Dial this number from any phone.' },
+  call: { title: "The call didn't start", instruction: 'Dial this number from any phone.' },
   text: { title: "Couldn't start the text", instruction: 'Text this number from any mobile.' },
   website: { title: "Couldn't open the website", instruction: 'Type this address into a browser.' },
 };

@@ -3,6 +3,7 @@ import { CALCULATION_REGULATIONS_URL, RECONSIDERATION_LIMIT } from '../sharedTex
 
 export const ANNUAL_REVIEW_ARTICLE = {
   id: 'annual-review',
+  icon: 'calendar',
   title: 'The annual review changed the amount',
   summary: 'Why it moves each year, and how to check the new figure.',
   audience: 'both',

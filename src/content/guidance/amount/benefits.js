@@ -3,6 +3,7 @@ import { CALCULATION_REGULATIONS_URL } from '../sharedText.js';
 
 export const BENEFITS_ARTICLE = {
   id: 'benefits',
+  icon: 'card',
   title: "I've started getting benefits",
   summary: 'Which benefits mean the flat rate, and which make no difference.',
   audience: 'payer',

@@ -3,6 +3,7 @@ import { RECONSIDERATION_LIMIT, SHARED_CARE_BAND_LIST } from '../sharedText.js';
 
 export const CALCULATION_ARTICLE = {
   id: 'calculation',
+  icon: 'calculator',
   title: 'How the amount is worked out',
   summary: 'The formula, step by step, and what to do if a figure is wrong.',
   audience: 'both',

@@ -3,6 +3,7 @@ import { CALCULATION_REGULATIONS_URL, VARIATION_LIMIT } from '../sharedText.js';
 
 export const DIVERTED_INCOME_ARTICLE = {
   id: 'diverted-income',
+  icon: 'briefcase',
   title: 'They run a business and declare very little',
   summary: 'What to ask for when income is kept in a company or paid to others.',
   audience: 'receiver',

@@ -3,6 +3,7 @@ import { CHANGE_LIMIT, REPORT_CHANGES_URL } from '../sharedText.js';
 
 export const INCOME_DROP_ARTICLE = {
   id: 'income-drop',
+  icon: 'trending-down',
   title: 'My income has dropped',
   summary: 'When a fall in pay changes what you owe, and why to report it today.',
   audience: 'payer',

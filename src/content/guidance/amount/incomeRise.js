@@ -3,6 +3,7 @@ import { CHANGE_LIMIT, REPORT_CHANGES_URL } from '../sharedText.js';
 
 export const INCOME_RISE_ARTICLE = {
   id: 'income-rise',
+  icon: 'trending-up',
   title: 'The other parent is earning more',
   summary: 'When a pay rise or new job changes the amount, and how to raise it.',
   audience: 'receiver',

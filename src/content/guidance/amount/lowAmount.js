@@ -3,6 +3,7 @@ import { RECONSIDERATION_LIMIT } from '../sharedText.js';
 
 export const LOW_AMOUNT_ARTICLE = {
   id: 'low-amount',
+  icon: 'arrow-down-circle',
   title: `I only get ${RATES.flatRate} a week, or nothing`,
   summary: 'The reasons for a flat or nil rate, and when to question one.',
   audience: 'receiver',

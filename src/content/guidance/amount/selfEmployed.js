@@ -3,6 +3,7 @@ import { CALCULATION_REGULATIONS_URL, RECONSIDERATION_LIMIT } from '../sharedTex
 
 export const SELF_EMPLOYED_ARTICLE = {
   id: 'self-employed',
+  icon: 'hammer',
   title: "I'm self-employed, or CMS guessed my income",
   summary: 'How profit is counted, and how to replace an estimate or default rate.',
   audience: 'payer',

@@ -3,6 +3,7 @@ import { CALCULATION_REGULATIONS_URL, VARIATION_LIMIT } from '../sharedText.js';
 
 export const SPECIAL_EXPENSES_ARTICLE = {
   id: 'special-expenses',
+  icon: 'car',
   title: 'I have travel costs, old joint debts or other special expenses',
   summary: 'Costs that can be taken off your income before the formula is applied.',
   audience: 'payer',

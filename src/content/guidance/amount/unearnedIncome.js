@@ -3,6 +3,7 @@ import { CALCULATION_REGULATIONS_URL, VARIATION_LIMIT } from '../sharedText.js';
 
 export const UNEARNED_INCOME_ARTICLE = {
   id: 'unearned-income',
+  icon: 'home',
   title: 'Their rent, dividends or savings were left out',
   summary: 'How to have unearned income and large assets counted.',
   audience: 'receiver',

@@ -1,5 +1,6 @@
 export const CHILD_AGE_ARTICLE = {
   id: 'child-age',
+  icon: 'school',
   title: 'Our child is 16 or leaving education',
   summary: 'When maintenance ends, and which courses keep it going.',
   audience: 'both',

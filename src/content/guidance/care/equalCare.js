@@ -3,6 +3,7 @@ import { CALCULATION_REGULATIONS_URL, WRONG_OR_CHANGED_LIMIT } from '../sharedTe
 
 export const EQUAL_CARE_ARTICLE = {
   id: 'equal-care',
+  icon: 'people',
   title: 'We share care equally',
   summary: 'Why equal day-to-day care is a separate test from counting nights.',
   audience: 'both',

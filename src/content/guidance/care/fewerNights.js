@@ -3,6 +3,7 @@ import { CALCULATION_REGULATIONS_URL, WRONG_OR_CHANGED_LIMIT } from '../sharedTe
 
 export const FEWER_NIGHTS_ARTICLE = {
   id: 'fewer-nights',
+  icon: 'cloudy-night',
   title: 'The children stay away fewer nights than CMS counted',
   summary: 'What to do when a shared-care reduction no longer fits.',
   audience: 'receiver',

@@ -7,6 +7,7 @@ import {
 
 export const MORE_NIGHTS_ARTICLE = {
   id: 'more-nights',
+  icon: 'moon',
   title: 'My children stay more nights than CMS counted',
   summary: 'How nights are counted, and the evidence that moves a band.',
   audience: 'payer',

@@ -3,6 +3,7 @@ import { CHANGE_LIMIT } from '../sharedText.js';
 
 export const OTHER_CHILDREN_ARTICLE = {
   id: 'other-children',
+  icon: 'person-add',
   title: 'I support other children too',
   summary: 'How a new baby, stepchildren or another arrangement affects the amount.',
   audience: 'payer',

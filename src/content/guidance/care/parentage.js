@@ -1,5 +1,6 @@
 export const PARENTAGE_ARTICLE = {
   id: 'parentage',
+  icon: 'finger-print',
   title: 'We disagree about who the parent is',
   summary: 'When CMS presumes parentage, and how a DNA test fits in.',
   audience: 'both',

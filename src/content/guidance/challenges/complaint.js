@@ -2,6 +2,7 @@ import { COMPLAINTS_AND_APPEALS_URL, RECONSIDERATION_PERIOD } from '../sharedTex
 
 export const COMPLAINT_ARTICLE = {
   id: 'complaint',
+  icon: 'chatbox-ellipses',
   title: 'Making a complaint and taking it further',
   summary: 'Four stages, from your caseworker to the Ombudsman.',
   audience: 'both',
@@ -33,7 +34,7 @@ It can't change a calculation, and it doesn't pause the ${RECONSIDERATION_PERIOD
 
 1. **Complain to CMS.** Write to your caseworker or their manager, with the heading "Complaint". It aims to acknowledge this in 2 working days and resolve it in 15. Those are targets, not rights.
 2. **Ask for a senior review.** If you aren't satisfied, ask for the complaint to be escalated, and for a final response in writing.
-3. **Go to the Independent Case Examiner.** Enclose the final response. [Start online](https://www.gov.uk/complain-independent-case-examiner) or write to PO Box 209, Bootle, L20 7WA.
+3. **Go to the Independent Case Examiner.** Enclose the final response. [See how on GOV.UK](https://www.gov.uk/complain-independent-case-examiner), or write to PO Box 209, Bootle, L20 7WA.
 4. **Ask an MP** to refer it to the Parliamentary and Health Service Ombudsman. You can't go there directly. In Northern Ireland, the last stage is the Northern Ireland Public Services Ombudsman.
 
 ## What to say

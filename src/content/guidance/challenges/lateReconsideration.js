@@ -2,6 +2,7 @@ import { CALCULATION_REGULATIONS_URL, RECONSIDERATION_PERIOD } from '../sharedTe
 
 export const LATE_RECONSIDERATION_ARTICLE = {
   id: 'late-reconsideration',
+  icon: 'hourglass',
   title: `I missed the ${RECONSIDERATION_PERIOD}`,
   summary: 'Late requests, and the mistakes that can be corrected at any time.',
   audience: 'both',

@@ -6,6 +6,7 @@ import {
 
 export const RECONSIDERATION_ARTICLE = {
   id: 'reconsideration',
+  icon: 'refresh-circle',
   title: 'Asking CMS to look at a decision again',
   summary: 'Mandatory reconsideration: the first step in any challenge.',
   audience: 'both',

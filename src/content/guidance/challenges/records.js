@@ -1,5 +1,6 @@
 export const RECORDS_ARTICLE = {
   id: 'records',
+  icon: 'folder-open',
   title: 'Getting my records and call recordings',
   summary: 'How to ask for the information that CMS holds about you.',
   audience: 'both',

@@ -2,6 +2,7 @@ import { COMPLAINTS_AND_APPEALS_URL, RECONSIDERATION_PERIOD } from '../sharedTex
 
 export const ARREARS_DISPUTE_ARTICLE = {
   id: 'arrears-dispute',
+  icon: 'wallet',
   title: "I disagree with my arrears or can't afford them",
   summary: 'How to check the debt, prove what you paid and agree a plan.',
   audience: 'payer',
@@ -26,7 +27,7 @@ Arrears can come from missed payments, from a backdated decision, or from paymen
 
 A tribunal can look at a wrong calculation. It can't hear an appeal about the balance, or about whether you can afford it.
 
-> **Time limit:** Reply by the date on the arrears letter, before enforcement starts. To challenge a calculation, CMS must receive your request within ${RECONSIDERATION_PERIOD} of notifying you.
+> **Time limit:** Reply by the date on the arrears letter, before enforcement starts. To challenge a calculation, CMS must receive your request within ${RECONSIDERATION_PERIOD} of the date on the letter.
 
 ## What to do if the figure is wrong
 

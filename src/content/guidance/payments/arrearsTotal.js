@@ -3,6 +3,7 @@ import { COMPLAINTS_AND_APPEALS_URL, RECONSIDERATION_PERIOD } from '../sharedTex
 
 export const ARREARS_TOTAL_ARTICLE = {
   id: 'arrears-total',
+  icon: 'receipt',
   title: "The total I'm owed looks wrong",
   summary: 'How to check the arrears balance against your own records.',
   audience: 'receiver',
@@ -29,7 +30,7 @@ Your total and the one from the Child Maintenance Service (CMS) can differ witho
 - On Collect and Pay, ${RATES.receiverFee} is taken off before the money reaches you.
 - Your total includes money missed under a private arrangement, which CMS can't collect.
 
-> **Time limit:** You can query a balance at any time. If a new calculation caused the change, CMS must receive your challenge within ${RECONSIDERATION_PERIOD} of notifying you.
+> **Time limit:** You can query a balance at any time. If a new calculation caused the change, CMS must receive your challenge within ${RECONSIDERATION_PERIOD} of the date on the letter.
 
 ## What to do
 

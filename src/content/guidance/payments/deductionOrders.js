@@ -2,6 +2,7 @@ import { RATES } from '../../rateText.js';
 
 export const DEDUCTION_ORDERS_ARTICLE = {
   id: 'deduction-orders',
+  icon: 'cash',
   title: 'Money is being taken from my wages or bank',
   summary: 'Deduction orders, their limits, and the short time to object.',
   audience: 'payer',

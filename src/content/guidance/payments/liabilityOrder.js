@@ -2,6 +2,7 @@ import { RATES } from '../../rateText.js';
 
 export const LIABILITY_ORDER_ARTICLE = {
   id: 'liability-order',
+  icon: 'document-text',
   title: 'CMS is applying for a liability order',
   summary: "What the court can and can't look at, and what may follow.",
   audience: 'payer',

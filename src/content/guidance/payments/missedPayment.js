@@ -3,6 +3,7 @@ import { CONTACT_URL } from '../sharedText.js';
 
 export const MISSED_PAYMENT_ARTICLE = {
   id: 'missed-payment',
+  icon: 'time',
   title: 'A payment is late, short or missing',
   summary: 'How to report it, and what CMS can do next.',
   audience: 'receiver',

@@ -2,6 +2,7 @@ import { COMPLAINTS_AND_APPEALS_URL } from '../sharedText.js';
 
 export const NO_ENFORCEMENT_ARTICLE = {
   id: 'no-enforcement',
+  icon: 'megaphone',
   title: "CMS isn't chasing what I'm owed",
   summary: 'The powers CMS has, and how to press it to use them.',
   audience: 'receiver',

@@ -2,6 +2,7 @@ import { RATES } from '../../rateText.js';
 
 export const PAYMENT_METHODS_ARTICLE = {
   id: 'payment-methods',
+  icon: 'swap-horizontal',
   title: 'Direct Pay, Collect and Pay, and fees',
   summary: 'The two ways to pay, what each costs, and how to switch.',
   audience: 'both',

@@ -2,6 +2,7 @@ import { ELIGIBILITY_URL, RECONSIDERATION_PERIOD } from '../sharedText.js';
 
 export const ABROAD_ARTICLE = {
   id: 'abroad',
+  icon: 'airplane',
   title: 'The other parent has moved abroad',
   summary: "When CMS can still act, and the court route when it can't.",
   audience: 'receiver',
@@ -32,7 +33,7 @@ CMS can still act when the paying parent works abroad:
 
 Otherwise you need a court order. A process called Reciprocal Enforcement of Maintenance Orders (REMO) can help to make or enforce one in another country. Whether it is available depends on the country.
 
-> **Time limit:** Report the move now, as the change runs from the day they left. If CMS ends the case and you disagree, it must receive your challenge within ${RECONSIDERATION_PERIOD} of notifying you.
+> **Time limit:** Report the move now, as the change runs from the day they left. If CMS ends the case and you disagree, it must receive your challenge within ${RECONSIDERATION_PERIOD} of the date on the letter.
 
 ## What to do
 

@@ -3,6 +3,7 @@ import { ELIGIBILITY_URL } from '../sharedText.js';
 
 export const COURTS_AND_NATIONS_ARTICLE = {
   id: 'courts-and-nations',
+  icon: 'map',
   title: 'Court orders, Scotland and Northern Ireland',
   summary: 'How an existing order, or where you live, changes the rules.',
   audience: 'both',

@@ -1,5 +1,6 @@
 export const DOMESTIC_ABUSE_ARTICLE = {
   id: 'domestic-abuse',
+  icon: 'shield-checkmark',
   title: "I'm worried about abuse or being found",
   summary: 'Using CMS without contact, and keeping your address private.',
   audience: 'both',

@@ -33,6 +33,7 @@ export function IncomeField({ values, error, onChange }) {
           <AmountField
             label={INCOME_LABEL}
             isLabelHidden
+            maxFontSizeMultiplier={1.3}
             value={values.incomeText}
             isDisabled={values.receivesBenefits}
             onChange={(incomeText) => onChange({ incomeText })}
@@ -105,16 +106,14 @@ export function ChildrenFields({ values, nightsErrors, onChange }) {
   );
 }
 
-export function BenefitsField({ values, onChange }) {
+export function BenefitsSwitch({ values, onChange }) {
   return (
-    <RowGroup>
-      <SwitchRow
-        label="Paying parent gets a listed benefit"
-        hint="Such as State Pension, or Universal Credit with no earnings"
-        value={values.receivesBenefits}
-        onChange={(receivesBenefits) => onChange({ receivesBenefits })}
-      />
-    </RowGroup>
+    <SwitchRow
+      label="Paying parent gets a listed benefit"
+      hint="Such as State Pension, or Universal Credit with no earnings"
+      value={values.receivesBenefits}
+      onChange={(receivesBenefits) => onChange({ receivesBenefits })}
+    />
   );
 }
 

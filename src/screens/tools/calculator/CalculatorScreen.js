@@ -1,9 +1,14 @@
 import { useState } from 'react';
+import { RowGroup } from '../../../components/cards/Card.js';
 import { SummaryCard } from '../../../components/cards/SummaryCard.js';
 import { AppText } from '../../../components/common/AppText.js';
-import { Badge } from '../../../components/common/Badge.js';
+import { SectionHeading } from '../../../components/common/SectionHeading.js';
 import { Screen, ScrollPage } from '../../../components/layout/Screen.js';
-import { CALCULATOR_DISCLAIMER } from '../../../content/calculatorHelp.js';
+import {
+  BENEFITS_HELP,
+  CALCULATOR_DISCLAIMER,
+  CALCULATOR_HELP,
+} from '../../../content/calculatorHelp.js';
 import { RATE_TABLE_DATE_TEXT } from '../../../content/rateText.js';
 import { useCase } from '../../../context/CaseContext.js';
 import {
@@ -12,12 +17,12 @@ import {
 } from '../../../domain/calculatorForm.js';
 import { RATE_TYPE_LABELS } from '../../../domain/calculatorLabels.js';
 import { formatPence } from '../../../domain/money.js';
-import { BenefitsField, ChildrenFields, IncomeField } from './CalculatorFields.js';
-import { CalculatorHelp } from './CalculatorHelp.js';
+import { BenefitsSwitch, ChildrenFields, IncomeField } from './CalculatorFields.js';
+import { HelpRow } from './HelpRow.js';
 import { EstimateDetails } from './EstimateDetails.js';
 import { LoggedNightsButton } from './LoggedNightsButton.js';
 
-// Past this scroll offset the summary card's figure is out of view, so the header repeats it.
+// Past this scroll offset the summary card's figure is out of view, so the title shows it.
 const SUMMARY_HIDDEN_OFFSET = 80;
 
 function EstimateCard({ estimate, hasError }) {
@@ -47,12 +52,10 @@ export function CalculatorScreen({ navigation }) {
 
   return (
     <Screen
-      title="Calculator"
-      isScrollable={false}
-      headerAction={
-        isSummaryHidden &&
-        estimate && <Badge label={`${formatPence(estimate.weeklyPence)} a week`} />
+      title={
+        isSummaryHidden && estimate ? `${formatPence(estimate.weeklyPence)} a week` : 'Calculator'
       }
+      isScrollable={false}
     >
       <ScrollPage
         keyboardDismissMode="on-drag"
@@ -65,10 +68,18 @@ export function CalculatorScreen({ navigation }) {
         <IncomeField values={values} error={incomeError} onChange={updateValues} />
         <ChildrenFields values={values} nightsErrors={nightsErrors} onChange={updateValues} />
         <LoggedNightsButton onChange={updateValues} />
-        <BenefitsField values={values} onChange={updateValues} />
+        <RowGroup>
+          <BenefitsSwitch values={values} onChange={updateValues} />
+          <HelpRow topic={BENEFITS_HELP} onOpenArticle={openArticle} />
+        </RowGroup>
         {estimate && <EstimateDetails estimate={estimate} onOpenArticle={openArticle} />}
         <AppText variant="secondary">{`${RATE_TABLE_DATE_TEXT} ${CALCULATOR_DISCLAIMER}`}</AppText>
-        <CalculatorHelp onOpenArticle={openArticle} />
+        <SectionHeading>Help with the figures</SectionHeading>
+        <RowGroup>
+          {CALCULATOR_HELP.map((topic) => (
+            <HelpRow key={topic.title} topic={topic} onOpenArticle={openArticle} />
+          ))}
+        </RowGroup>
       </ScrollPage>
     </Screen>
   );

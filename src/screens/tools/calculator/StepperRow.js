@@ -99,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.gap,
   },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', maxWidth: '100%' },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny, marginLeft: 'auto' },
   value: { width: 54 },
   input: {
     minHeight: SIZES.touchTarget,
@@ -107,6 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.tile,
     borderWidth: 1,
     borderColor: colors.inputOutline,
+    outlineColor: colors.brandText,
     color: colors.textPrimary,
     fontFamily: FONTS.extraBold,
     fontSize: TEXT_STYLES.strong.fontSize,

@@ -44,7 +44,7 @@ function createRules(styles) {
     ),
     // In the articles, a block quote is a time limit or a safety warning.
     blockquote: (node, children) => (
-      <MessageBox key={node.key} tone="warning" icon="alarm">
+      <MessageBox key={node.key} tone="warning" icon="alert-circle">
         {children}
       </MessageBox>
     ),

@@ -5,6 +5,7 @@ export function ArticleRow({ article }) {
   const navigation = useNavigation();
   return (
     <ListRow
+      icon={article.icon}
       title={article.title}
       subtitle={article.summary}
       label={article.title}

@@ -53,8 +53,9 @@ function NextSteps({ article, navigation }) {
           <ListRow
             key={templateKey}
             icon="create"
-            title={getLetterTitle(templateKey)}
-            subtitle={canEdit ? 'Start this letter' : 'Start this letter. Needs a plan.'}
+            title="Start a letter"
+            subtitle={getLetterTitle(templateKey)}
+            badge={canEdit ? null : { label: 'Needs a plan' }}
             hasChevron
             onPress={() => navigation.navigate('NewLetter', { templateKey })}
           />
@@ -87,7 +88,7 @@ export function ArticleScreen({ navigation, route }) {
   }
 
   return (
-    <Screen>
+    <Screen title="Guide">
       <ArticleHeader article={article} />
       <ArticleBody markdown={article.body} onLinkPress={openUrl} />
       <NextSteps article={article} navigation={navigation} />

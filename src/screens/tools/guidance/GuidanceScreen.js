@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { CardList } from '../../../components/cards/CardList.js';
 import { Button } from '../../../components/common/Button.js';
 import { EmptyState } from '../../../components/common/EmptyState.js';
+import { FilterChips } from '../../../components/common/FilterChips.js';
 import { SegmentedControl } from '../../../components/common/SegmentedControl.js';
 import { SearchField } from '../../../components/forms/TextField.js';
 import { Screen } from '../../../components/layout/Screen.js';
+import { TOPIC_NAMES } from '../../../content/guidance/index.js';
 import { listArticles } from '../../../domain/guidanceSearch.js';
 import { formatCount } from '../../../domain/text.js';
 import { ArticleRow } from './ArticleRow.js';
@@ -15,15 +17,22 @@ const ROLE_OPTIONS = [
   { value: 'receiver', label: 'I receive' },
 ];
 
+const TOPIC_OPTIONS = [
+  { value: 'all', label: 'All topics' },
+  ...TOPIC_NAMES.map((topic) => ({ value: topic, label: topic })),
+];
+
 export function GuidanceScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [role, setRole] = useState('all');
-  const articles = listArticles({ query, role });
+  const [topic, setTopic] = useState('all');
+  const articles = listArticles({ query, role, topic });
   const isSearching = query.trim() !== '';
 
   function clearFilters() {
     setQuery('');
     setRole('all');
+    setTopic('all');
   }
 
   return (
@@ -43,6 +52,14 @@ export function GuidanceScreen({ navigation }) {
               value={role}
               onChange={setRole}
             />
+            {!isSearching && (
+              <FilterChips
+                label="Topic"
+                options={TOPIC_OPTIONS}
+                value={topic}
+                onChange={setTopic}
+              />
+            )}
           </>
         }
         emptyState={

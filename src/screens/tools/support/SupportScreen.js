@@ -37,7 +37,7 @@ export function SupportScreen({ route }) {
         tone="highlight"
         icon="alert-circle"
         title="In danger now?"
-        message="If you can't speak and are on a mobile, press 55 when prompted."
+        message={`Call ${EMERGENCY_NUMBER}. If you can't speak and are on a mobile, press 55 when prompted.`}
         actions={[
           {
             label: `Call ${EMERGENCY_NUMBER}`,
