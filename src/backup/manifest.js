@@ -21,6 +21,8 @@ const manifestSchema = z.object({
     .refine((files) => new Set(files.map(({ path }) => path)).size === files.length),
 });
 
+const JSON_COLUMN_NAMES = ['addressLines', 'draft', 'fields', 'itemRefs'];
+
 const STORAGE_CLASS_SCHEMAS = { TEXT: z.string(), INTEGER: z.int(), REAL: z.number() };
 
 /** The message names the field and omits its value, which is record contents. */
@@ -33,16 +35,16 @@ function parseOrThrow(schema, value) {
   return result.data;
 }
 
-function parseJson(bytes) {
+function parseJson(text) {
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(text);
   } catch {
-    throw createDamagedError('The manifest is not JSON');
+    throw createDamagedError('The manifest or a JSON column does not parse');
   }
 }
 
 export function parseManifest(bytes) {
-  return parseOrThrow(manifestSchema, parseJson(bytes));
+  return parseOrThrow(manifestSchema, parseJson(new TextDecoder().decode(bytes)));
 }
 
 function getValueSchema({ name, type }) {
@@ -51,6 +53,9 @@ function getValueSchema({ name, type }) {
   }
   if (isPathColumn(name)) {
     return pathSchema;
+  }
+  if (JSON_COLUMN_NAMES.includes(name)) {
+    return z.string().refine((text) => parseJson(text) instanceof Object);
   }
   if (/^date$|Date$/.test(name)) {
     return z.iso.date();

@@ -220,6 +220,12 @@ describe('staging a backup', () => {
   });
 
   const addEntry = (path) => (manifest) => manifest.files.push({ path, sizeBytes: 0 });
+  const addDraft =
+    (draft) =>
+    ({ tables }) => {
+      const { id, caseId, createdAt, updatedAt } = tables.calls[0];
+      tables.packDrafts.push({ id, caseId, createdAt, updatedAt, draft });
+    };
   const editRow = (tableName, fields) => (manifest) =>
     Object.assign(manifest.tables[tableName][0], fields);
 
@@ -238,6 +244,7 @@ describe('staging a backup', () => {
     ['a value that fails a CHECK', editRow('documents', { kind: 'unknown' })],
     ['a row of a missing case', editRow('calls', { caseId: 'missing' })],
     ['an unknown column', editRow('calls', { 'summary) --': '' })],
+    ['a JSON column that does not parse', addDraft('{')],
     ['a duplicate row', ({ tables }) => tables.calls.push(tables.calls[0])],
     ['a case without a child', ({ tables }) => tables.children.pop()],
     ['settings', ({ tables }) => Object.assign(tables, { settings: [{ key: 'a', value: '1' }] })],

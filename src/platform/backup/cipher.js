@@ -28,9 +28,11 @@ export const cipher = {
       /** Rejects when authentication fails. */
       async decrypt(ciphertext, nonce, additionalData) {
         const sealedData = AESSealedData.fromParts(nonce, ciphertext, TAG_LENGTH);
-        return aesDecryptAsync(sealedData, key, { additionalData }).finally(() =>
+        const plaintext = await aesDecryptAsync(sealedData, key, { additionalData }).finally(() =>
           sealedData.release(),
         );
+        // On Android its length is Cipher.getOutputSize, which a provider may overestimate.
+        return plaintext.subarray(0, ciphertext.length - TAG_LENGTH);
       },
     };
   },

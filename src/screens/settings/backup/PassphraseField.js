@@ -8,6 +8,8 @@ export function PassphraseField({ label, ...fieldProps }) {
     <TextField
       label={label}
       secureTextEntry={!isVisible}
+      // Keeps Android's keyboard from learning the words while they are shown.
+      keyboardType={isVisible ? 'visible-password' : 'default'}
       autoCapitalize="none"
       autoCorrect={false}
       spellCheck={false}

@@ -40,12 +40,6 @@ export function SaveBackupStep({ title, backup }) {
   const isFinishedRef = useRef(false);
   const isSharedRef = useRef(false);
 
-  usePreventRemove(true, async ({ data }) => {
-    if (isFinishedRef.current || (await confirm(LEAVE_QUESTION))) {
-      navigation.dispatch(data.action);
-    }
-  });
-
   // A share target may still be reading the file, so a shared one waits for the next launch.
   useEffect(
     () => () => {
@@ -74,6 +68,13 @@ export function SaveBackupStep({ title, backup }) {
     if (await confirm(ARRIVAL_QUESTION)) {
       await markBackupSaved(context, backup);
       finishBackup('Backup done');
+    }
+  });
+
+  // Leaving deletes the file, so it waits for a copy in progress.
+  usePreventRemove(true, async ({ data }) => {
+    if (isFinishedRef.current || (!saveAction.isRunning && (await confirm(LEAVE_QUESTION)))) {
+      navigation.dispatch(data.action);
     }
   });
 
