@@ -17,7 +17,14 @@ function CameraPreview({ ref, onReady, onError }) {
     takePhoto: async () =>
       storePickedFile(files, { name: 'Photo', bytes: await camera.capturePhotoBytes() }),
   }));
-  return <Image aria-hidden source={{ uri: CAMERA_SCENE_URI }} style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      aria-hidden
+      source={{ uri: CAMERA_SCENE_URI }}
+      resizeMode="contain"
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 function PhotoView({ path, contentFit = 'cover' }) {

@@ -102,8 +102,12 @@ export function parseDocument(input, today) {
 
 /** Returns the input that `parseDocument` turns back into the saved `document`. */
 export function getDocumentInput(document) {
+  const hasDefaultTitle =
+    document.kind === 'decision' &&
+    document.title === getDefaultDecisionTitle(document.decisionType);
   return {
     ...document,
+    title: hasDefaultTitle ? '' : document.title,
     note: document.note ?? '',
     customDeadlineDate: getCustomDeadlineDate(document),
     hasDeadlineReminders: document.kind !== 'decision' || document.hasDeadlineReminders,

@@ -1,5 +1,7 @@
 import {
   AnnotationFlags,
+  layoutMultilineText,
+  layoutSinglelineText,
   PDFBool,
   PDFDropdown,
   PDFHexString,
@@ -9,8 +11,7 @@ import {
 
 // Lengths are PDF points.
 const MAX_FONT_SIZE = 10;
-const MIN_FONT_SIZE = 4;
-const FIELD_PADDING = 2;
+const FIELD_INSET = { width: 4, height: 1 };
 
 function isHidden(field) {
   const widgets = field.acroField.getWidgets();
@@ -28,14 +29,19 @@ function replaceUnsupportedCharacters(text, font) {
 }
 
 // The standard font's metrics differ from those of the form's own, whose size may clip the text.
-function fitFontSize(widget, text, font) {
-  const { width, height } = widget.getRectangle();
-  const fontSize = Math.min(
-    MAX_FONT_SIZE,
-    (height - FIELD_PADDING) / font.heightAtSize(1),
-    (width - 2 * FIELD_PADDING) / font.widthOfTextAtSize(text.replace(/\s/g, ' '), 1),
-  );
-  widget.setDefaultAppearance(`0 g /Helv ${Math.max(MIN_FONT_SIZE, fontSize).toFixed(1)} Tf`);
+function fitFontSize(field, text, font) {
+  const layoutText = field.isMultiline() ? layoutMultilineText : layoutSinglelineText;
+  for (const widget of field.acroField.getWidgets()) {
+    const { width, height } = widget.getRectangle();
+    const bounds = {
+      x: 0,
+      y: 0,
+      width: width - FIELD_INSET.width,
+      height: height - FIELD_INSET.height,
+    };
+    const { fontSize } = layoutText(text, { alignment: field.getAlignment(), font, bounds });
+    widget.setDefaultAppearance(`0 g /Helv ${Math.min(fontSize, MAX_FONT_SIZE)} Tf`);
+  }
 }
 
 function hasCurrentAppearance(form, field) {
@@ -52,9 +58,7 @@ function redrawTextField(form, field) {
   if (drawableText !== text && hasCurrentAppearance(form, field)) {
     return;
   }
-  if (!field.isMultiline()) {
-    field.acroField.getWidgets().forEach((widget) => fitFontSize(widget, drawableText, font));
-  }
+  fitFontSize(field, drawableText, font);
   field.acroField.setValue(PDFHexString.fromText(drawableText));
   form.markFieldAsDirty(field.ref);
 }

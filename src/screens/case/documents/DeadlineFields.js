@@ -7,7 +7,7 @@ import { FormField } from '../../../components/forms/FormField.js';
 import { SwitchRow } from '../../../components/forms/SwitchRow.js';
 import { DEADLINE_GUIDANCE, LETTER_DATE_NOTICE } from '../../../content/decisionGuidance.js';
 import { useToday } from '../../../context/ServiceContext.js';
-import { formatDay, formatShortDay } from '../../../domain/dates.js';
+import { formatDay, formatNearbyDay, formatShortDay } from '../../../domain/dates.js';
 import { getStatutoryDeadline, requiresNoticeDate } from '../../../domain/decisionStages.js';
 import { DEADLINE_ACTION_LABELS, getDeadlineBadge } from '../../../domain/documentLabels.js';
 import { getLatestRecordDay } from '../../../domain/fieldSchemas.js';
@@ -21,7 +21,7 @@ function DeadlineMessage({ deadlineType, deadlineDate, today }) {
   return (
     <MessageBox
       icon="hourglass"
-      title={`${DEADLINE_ACTION_LABELS[deadlineType]} by ${formatDay(deadlineDate)}`}
+      title={`${DEADLINE_ACTION_LABELS[deadlineType]} by ${formatNearbyDay(deadlineDate, today)}`}
       message={`${getDeadlineBadge(deadlineDate, today).label}. ${arrival}`}
     />
   );

@@ -56,7 +56,6 @@ export function DocumentFields({ form }) {
         label="What is it?"
         options={createOptions(DOCUMENT_KIND_LABELS)}
       />
-      {isDecision && <DecisionTypeField form={form} />}
       <FormField
         form={form}
         name="documentDate"
@@ -65,6 +64,7 @@ export function DocumentFields({ form }) {
         hint={isDecision ? 'The date printed on it, not the day it arrived.' : null}
         maximumDay={getLatestRecordDay(today)}
       />
+      {isDecision && <DecisionTypeField form={form} />}
       {isDecision && <DeadlineFields form={form} />}
       <FormField
         form={form}

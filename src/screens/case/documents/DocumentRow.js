@@ -14,9 +14,9 @@ import { isPhoto } from '../../../domain/fileFormats.js';
 import { RADII, SIZES } from '../../../styles/tokens.js';
 
 const KIND_ICONS = {
-  decision: 'scale',
+  decision: 'reader',
   received: 'mail-open',
-  evidence: 'document-text',
+  evidence: 'attach',
   other: 'document',
 };
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Card } from '../../../components/cards/Card.js';
 import { AppText } from '../../../components/common/AppText.js';
 import { Button } from '../../../components/common/Button.js';
@@ -22,7 +23,7 @@ import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { deleteDocument, getDocument } from '../../../services/documentService.js';
 import { DeadlineSummary } from './DeadlineSummary.js';
-import { PageGrid } from './PageGrid.js';
+import { DocumentPages } from './DocumentPages.js';
 import { StageCard } from './StageCard.js';
 
 function DeleteButton({ document }) {
@@ -74,16 +75,13 @@ function DocumentDetails({ document }) {
       headerAction={<IconButton icon="pencil" label="Edit document" onPress={editDocument} />}
     >
       <ReadOnlyBanner />
-      <SectionHeading>
-        {document.title}
-        <AppText variant="secondary">{`\n${details.filter(Boolean).join(' · ')}`}</AppText>
-      </SectionHeading>
+      <View>
+        <SectionHeading>{document.title}</SectionHeading>
+        <AppText variant="secondary">{details.filter(Boolean).join(' · ')}</AppText>
+      </View>
       {document.deadlineDate && <DeadlineSummary decision={document} />}
       {document.decisionStage && <StageCard decision={document} />}
-      <PageGrid
-        files={files}
-        onSelect={(initialIndex) => navigation.navigate('DocumentViewer', { files, initialIndex })}
-      />
+      <DocumentPages files={files} />
       {document.note && (
         <Card>
           <AppText variant="label">Notes</AppText>
