@@ -191,7 +191,7 @@ describe('decisions', () => {
 
     await pressButton("What to do if you're late");
 
-    expect(await screen.findByRole('heading', { name: /missed|late/i })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: /^I missed the 30 days/ })).toBeOnTheScreen();
   });
 
   test('receiving the notice shows the appeal deadline', async () => {

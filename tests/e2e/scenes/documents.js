@@ -110,6 +110,7 @@ export const SCENES = [
       await fillField(page, 'Notes', 'Confirms the days that I collect them.');
       await pressButton(page, 'Save');
       await getButton(page, 'Edit document').waitFor();
+      await waitForPdfPage(page);
       await captureScreen('document-evidence');
     },
   },

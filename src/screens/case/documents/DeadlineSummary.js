@@ -6,12 +6,16 @@ import { AppText } from '../../../components/common/AppText.js';
 import { Button } from '../../../components/common/Button.js';
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { DEADLINE_GUIDANCE, LETTER_DATE_NOTICE } from '../../../content/decisionGuidance.js';
-import { useToday } from '../../../context/ServiceContext.js';
+import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { countDaysBetween, formatDay, formatTimestamp } from '../../../domain/dates.js';
 import { DEADLINE_ACTION_LABELS } from '../../../domain/documentLabels.js';
+import { getDocumentInput } from '../../../domain/documentSchema.js';
+import { useAction } from '../../../hooks/useAction.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
-import { getNextReminder } from '../../../services/decisionService.js';
+import { useToast } from '../../../hooks/useToast.js';
+import { getNextReminder, updateDecisionStage } from '../../../services/decisionService.js';
+import { AlertNotice } from '../../records/reminders/AlertNotice.js';
 
 function Countdown({ deadlineType, deadlineDate, dayCount }) {
   const unit = dayCount === 1 ? 'day left' : 'days left';
@@ -26,6 +30,24 @@ function Countdown({ deadlineType, deadlineDate, dayCount }) {
         {`${DEADLINE_GUIDANCE[deadlineType].arrival} ${LETTER_DATE_NOTICE}`}
       </AppText>
     </SummaryCard>
+  );
+}
+
+function EnableRemindersRow({ decision }) {
+  const context = useServiceContext();
+  const toast = useToast();
+  const { requireEditAccess } = usePlanAccess();
+  const enableReminders = useAction(async () => {
+    const input = { ...getDocumentInput(decision), hasDeadlineReminders: true };
+    await updateDecisionStage(context, decision.caseId, decision.id, input);
+    toast.showSuccess('Reminders set');
+  });
+  return (
+    <ListRow
+      icon="alarm-outline"
+      title="Turn on reminders"
+      onPress={requireEditAccess('documents', enableReminders.run)}
+    />
   );
 }
 
@@ -63,15 +85,21 @@ export function DeadlineSummary({ decision }) {
       {deadlineType === 'reconsideration' && (
         <Button label="Draft a challenge" icon="create" onPress={draftChallenge} />
       )}
+      {reminder && <AlertNotice />}
       {dayCount >= 0 && (
         <RowGroup>
-          <ListRow
-            icon="alarm"
-            title={reminder ? 'Next reminder' : 'Add a reminder'}
-            subtitle={reminder && formatTimestamp(reminder.at)}
-            hasChevron
-            onPress={() => navigation.navigate('ReminderEditor', { reminderId: reminder?.id })}
-          />
+          {reminder && (
+            <ListRow
+              icon="alarm"
+              title="Next reminder"
+              subtitle={formatTimestamp(reminder.at)}
+              hasChevron
+              onPress={() => navigation.navigate('ReminderEditor', { reminderId: reminder.id })}
+            />
+          )}
+          {!decision.hasDeadlineReminders && dayCount > 0 && (
+            <EnableRemindersRow decision={decision} />
+          )}
           <ListRow
             icon="book"
             title={guidance.articleLabel}
