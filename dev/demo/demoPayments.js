@@ -12,7 +12,8 @@ const IRREGULAR_RECEIPTS = {
   receiver: {
     0: [],
     1: [[12, 20_000]],
-    3: [[9, 40_000]],
+    2: [[9, 40_000]],
+    3: [],
     4: [
       [3, 15_000],
       [20, 25_000],
@@ -22,6 +23,17 @@ const IRREGULAR_RECEIPTS = {
     18: [[27, 40_000]],
   },
 };
+
+/** The receiver's payment from three months ago was settled together with the next one. */
+function addLumpSum(context, payments, receipts) {
+  const receipt = receipts.find(({ paymentId }) => paymentId === payments[2].id);
+  const transferId = context.generateId();
+  return [
+    ...receipts.filter((other) => other !== receipt),
+    { ...receipt, transferId },
+    { ...receipt, transferId, id: context.generateId(), paymentId: payments[3].id },
+  ];
+}
 
 export async function insertDemoPayments(context, { caseRecord, today, yearCount }) {
   const latestDueDate = `${addDaysToDay(today, -4).slice(0, 7)}-01`;
@@ -51,6 +63,10 @@ export async function insertDemoPayments(context, { caseRecord, today, yearCount
   }
   await context.database.write(async (connection) => {
     await paymentRepository.insertRecords(connection, caseRecord.id, payments);
-    await receiptRepository.insertRecords(connection, caseRecord.id, receipts);
+    await receiptRepository.insertRecords(
+      connection,
+      caseRecord.id,
+      caseRecord.role === 'receiver' ? addLumpSum(context, payments, receipts) : receipts,
+    );
   });
 }

@@ -1,22 +1,10 @@
 import { countDaysBetween } from './dates.js';
+import { groupBy } from './groupBy.js';
 import { sumPence } from './money.js';
 
 /** Orders receipts, ledger lines and bank transactions, oldest first. */
 export function compareByDate(first, second) {
   return Number(first.date > second.date) - Number(first.date < second.date);
-}
-
-/** Returns a Map from each `getKey(item)` to its items, in their original order. */
-export function groupItems(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(item);
-  }
-  return groups;
 }
 
 /** A payment due today is not yet in arrears, but an opening balance is arrears from its date. */
@@ -66,7 +54,7 @@ export function summarizePayment(payment, receipts, today) {
 
 /** Summarises each of `payments` with its own rows among `receipts`. */
 export function summarizePayments({ payments, receipts }, today) {
-  const receiptsByPaymentId = groupItems(receipts, ({ paymentId }) => paymentId);
+  const receiptsByPaymentId = groupBy(receipts, ({ paymentId }) => paymentId);
   return payments.map((payment) =>
     summarizePayment(payment, receiptsByPaymentId.get(payment.id) ?? [], today),
   );
@@ -86,7 +74,7 @@ export function summarizeArrears(summaries) {
 
 /** Rejoins the parts of each lump sum into the one transfer that a bank statement shows. */
 export function listTransfers(receipts) {
-  const groups = groupItems(receipts, ({ id, transferId }) => transferId ?? id);
+  const groups = groupBy(receipts, ({ id, transferId }) => transferId ?? id);
   return [...groups].map(([id, parts]) => ({
     ...parts[0],
     id,

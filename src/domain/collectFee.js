@@ -1,0 +1,29 @@
+import { RATE_TABLE } from '../content/rateTable.js';
+
+/** The service adds its fee to what a payer pays, and takes it from what a receiver gets. */
+function getFeePercent(role) {
+  const { payerFeePercent, receiverFeePercent } = RATE_TABLE.collectAndPay;
+  return role === 'payer' ? payerFeePercent : -receiverFeePercent;
+}
+
+/** True when `amountPence` is a Collect and Pay amount due with the fee, rounded either way. */
+export function isFeeDifference({ method, amountDuePence }, amountPence, role) {
+  const expectedHundredths = amountDuePence * (100 + getFeePercent(role));
+  return (
+    method === 'collect' &&
+    amountPence !== amountDuePence &&
+    Math.abs(amountPence * 100 - expectedHundredths) < 100
+  );
+}
+
+/** Takes the result of `summarizePayment`. */
+export function hasFeeDifference(summary, role) {
+  return isFeeDifference(summary, summary.amountReceivedPence, role);
+}
+
+export function describeCollectFee(role) {
+  const { payerFeePercent, receiverFeePercent } = RATE_TABLE.collectAndPay;
+  return role === 'payer'
+    ? `With Collect and Pay, the service adds a ${payerFeePercent}% fee to what you pay. The extra isn't a credit, so the amount due should include it.`
+    : `With Collect and Pay, the service keeps a ${receiverFeePercent}% fee. The other parent doesn't owe that part, so the amount due should leave it out.`;
+}

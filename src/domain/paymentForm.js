@@ -1,0 +1,47 @@
+import { summarizePayment } from './arrears.js';
+import { addDaysToDay } from './dates.js';
+import { formatAmountText } from './money.js';
+import { createPaymentSchema } from './paymentSchemas.js';
+
+const EARLY_DAY_COUNT = 7;
+
+/** A null `date` follows the due date: see `getDefaultReceiptDate`. */
+export function createBlankReceipt(date) {
+  return { receiptId: null, amount: '', date, reference: '' };
+}
+
+/** Converts the result of `getPaymentDraft` to the input of `savePayment`. */
+export function createPaymentFormValues({ payment, receipts, today }) {
+  const { id, kind, dueDate, amountDuePence, method, note } = payment;
+  const receiptValues = receipts.map((receipt) => ({
+    receiptId: receipt.id,
+    amount: formatAmountText(receipt.amountPence),
+    date: receipt.date,
+    reference: receipt.reference ?? '',
+    entrySource: receipt.entrySource,
+    lumpSumPence: receipt.lumpSumPence,
+  }));
+  return {
+    paymentId: id ?? null,
+    kind,
+    dueDate,
+    amountDue: amountDuePence === undefined ? '' : formatAmountText(amountDuePence),
+    method,
+    note: note ?? '',
+    receipts: receiptValues.length > 0 ? receiptValues : [createBlankReceipt(id ? today : null)],
+  };
+}
+
+/** Summarises a payment as it is being typed. Null while `values` are invalid. */
+export function summarizePaymentForm(values, today) {
+  const { success, data } = createPaymentSchema(values.kind, today).safeParse(values);
+  return success ? summarizePayment(data, data.receipts, today) : null;
+}
+
+/** Returns the unpaid payment that a new one due on `dueDate` might duplicate, if any. */
+export function findRelatedOpenPayment(openPayments, dueDate) {
+  const latestDay = addDaysToDay(dueDate, EARLY_DAY_COUNT - 1);
+  return openPayments.findLast(
+    (payment) => payment.kind === 'regular' && payment.dueDate <= latestDay,
+  );
+}
