@@ -1,9 +1,10 @@
 import { summarizePayment } from './arrears.js';
 import { addDaysToDay } from './dates.js';
 import { formatAmountText } from './money.js';
-import { createPaymentSchema } from './paymentSchemas.js';
+import { createPaymentSchema, getDefaultReceiptDate } from './paymentSchemas.js';
 
-const EARLY_DAY_COUNT = 7;
+// Under a week, so that next week's payment is not suggested for this week's money.
+const LOOKAHEAD_DAY_COUNT = 6;
 
 /** A null `date` follows the due date: see `getDefaultReceiptDate`. */
 export function createBlankReceipt(date) {
@@ -32,6 +33,20 @@ export function createPaymentFormValues({ payment, receipts, today }) {
   };
 }
 
+/** Returns the form values of the stored `draft`, with the money and note typed into a new payment. */
+export function mergePaymentFormValues(draft, typedValues) {
+  const values = createPaymentFormValues(draft);
+  const defaultDate = getDefaultReceiptDate(typedValues.dueDate, draft.today);
+  return {
+    ...values,
+    note: [values.note, typedValues.note].filter(Boolean).join('\n'),
+    receipts: [
+      ...values.receipts.filter(({ receiptId }) => receiptId),
+      ...typedValues.receipts.map((receipt) => ({ ...receipt, date: receipt.date ?? defaultDate })),
+    ],
+  };
+}
+
 /** Summarises a payment as it is being typed. Null while `values` are invalid. */
 export function summarizePaymentForm(values, today) {
   const { success, data } = createPaymentSchema(values.kind, today).safeParse(values);
@@ -40,7 +55,7 @@ export function summarizePaymentForm(values, today) {
 
 /** Returns the unpaid payment that a new one due on `dueDate` might duplicate, if any. */
 export function findRelatedOpenPayment(openPayments, dueDate) {
-  const latestDay = addDaysToDay(dueDate, EARLY_DAY_COUNT - 1);
+  const latestDay = addDaysToDay(dueDate, LOOKAHEAD_DAY_COUNT);
   return openPayments.findLast(
     (payment) => payment.kind === 'regular' && payment.dueDate <= latestDay,
   );

@@ -12,7 +12,8 @@ function createDueLine({ id, kind, dueDate, amountDuePence }) {
   };
 }
 
-function createReceiptLine({ id, date, amountPence, reference, entrySource, createdAt, parts }) {
+function createReceiptLine(transfer) {
+  const { id, date, amountPence, reference, entrySource, createdAt, updatedAt, parts } = transfer;
   return {
     id,
     type: 'receipt',
@@ -23,6 +24,7 @@ function createReceiptLine({ id, date, amountPence, reference, entrySource, crea
     reference,
     entrySource,
     createdAt,
+    updatedAt,
   };
 }
 

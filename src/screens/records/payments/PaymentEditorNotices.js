@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { useCase } from '../../../context/CaseContext.js';
@@ -10,8 +9,7 @@ import { findRelatedOpenPayment, summarizePaymentForm } from '../../../domain/pa
 import { describeReceipts, getPaymentBadge } from '../../../domain/paymentLabels.js';
 
 /** Adding a second amount due for money that settles an existing one would leave false arrears. */
-export function OpenPaymentNotice({ form, openPayments }) {
-  const navigation = useNavigation();
+export function OpenPaymentNotice({ form, openPayments, onChoose }) {
   const dueDate = useWatch({ control: form.control, name: 'dueDate' });
   const payment = findRelatedOpenPayment(openPayments, dueDate);
   if (!payment) {
@@ -23,7 +21,7 @@ export function OpenPaymentNotice({ form, openPayments }) {
       actions={[
         {
           label: 'Add it to that payment',
-          onPress: () => navigation.replace('PaymentEditor', { paymentId: payment.id }),
+          onPress: () => onChoose(payment.id),
         },
       ]}
     />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../../components/common/Button.js';
 import { DateField } from '../../../components/forms/DateField.js';
 import { FormField } from '../../../components/forms/FormField.js';
@@ -8,7 +9,7 @@ import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { getLatestRecordDay } from '../../../domain/fieldSchemas.js';
 import { formatPence } from '../../../domain/money.js';
-import { createPaymentFormValues } from '../../../domain/paymentForm.js';
+import { createPaymentFormValues, mergePaymentFormValues } from '../../../domain/paymentForm.js';
 import { formatCount } from '../../../domain/text.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
@@ -68,14 +69,14 @@ function AmountDueFields({ form, kind }) {
   );
 }
 
-function PaymentForm({ draft }) {
+function PaymentForm({ initialDraft }) {
   const context = useServiceContext();
   const caseId = useCase().id;
   const { canEdit } = usePlanAccess();
   const confirm = useConfirm();
   const toast = useToast();
   const showUndoToast = useUndoToast();
-  const { payment, receipts, openPayments } = draft;
+  const [{ payment, receipts, openPayments }, setDraft] = useState(initialDraft);
 
   const offerCredit = useAction(async ({ paymentId, creditOffer }) => {
     if (creditOffer && (await confirm(createCreditQuestion(creditOffer)))) {
@@ -86,19 +87,25 @@ function PaymentForm({ draft }) {
     }
   });
   const form = useRecordForm({
-    defaultValues: createPaymentFormValues(draft),
+    defaultValues: createPaymentFormValues(initialDraft),
     onSave: (values) => savePayment(context, caseId, values),
     async onSaved(result) {
       await offerCredit.run(result);
       form.closeScreen();
     },
   });
+  const switchPayment = useAction(async (paymentId) => {
+    const draft = await getPaymentDraft(context, caseId, { paymentId });
+    const values = mergePaymentFormValues(draft, form.getValues());
+    form.reset(values, { keepDefaultValues: true });
+    setDraft(draft);
+  });
   const deletion = useDeletePayments([{ ...payment, receipts }], form.closeScreen);
 
   return (
     <FormScreen title={getTitle(payment)} form={form} isReadOnly={!canEdit}>
       {!payment.id && payment.kind === 'regular' && (
-        <OpenPaymentNotice form={form} openPayments={openPayments} />
+        <OpenPaymentNotice form={form} openPayments={openPayments} onChoose={switchPayment.run} />
       )}
       <AmountDueFields form={form} kind={payment.kind} />
       <ReceiptFields form={form} isStoredPayment={Boolean(payment.id)} isReadOnly={!canEdit} />
@@ -130,7 +137,7 @@ export function PaymentEditorScreen({ route }) {
   });
   return (
     <QueryScreen title="Payment" query={query}>
-      {(draft) => <PaymentForm draft={draft} />}
+      {(draft) => <PaymentForm initialDraft={draft} />}
     </QueryScreen>
   );
 }

@@ -151,6 +151,12 @@ export function PaymentList({ overview, createOpener, onFilterChange, onEndReach
 }
 
 const styles = StyleSheet.create({
-  filterRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
-  filter: { flex: 1 },
+  filterRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+  },
+  filter: { flexGrow: 1, maxWidth: '100%' },
 });
