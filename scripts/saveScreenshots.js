@@ -3,7 +3,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { launchChromium } from '../dev/node/launchChromium.js';
 import { scaleText } from '../tests/e2e/support/scaleText.js';
-import { openPreview, PHONE_VIEWPORT, waitUntilIdle } from '../tests/e2e/support/preview.js';
+import { openPreview, PHONE_VIEWPORT } from '../tests/e2e/support/preview.js';
 import { createImageStrip } from './support/createImageStrip.js';
 import { importDirectory } from './support/importDirectory.js';
 import { withPreviewServer } from './support/previewServer.js';
@@ -20,7 +20,6 @@ const VARIANTS = [
 async function applyVariant(page, { colorScheme, viewport, textScale }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
-  await waitUntilIdle(page);
   await scaleText(page, textScale);
 }
 

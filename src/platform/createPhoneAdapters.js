@@ -3,7 +3,15 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createBackupAdapters } from './backup/createBackupAdapters.js';
 import { createBillingAdapters } from './billing/createBillingAdapters.js';
 import { DatePicker } from './DatePicker.js';
-import { appInfo, appState, backButton, haptics, linking, splashScreen } from './device.js';
+import {
+  appInfo,
+  appState,
+  backButton,
+  haptics,
+  linking,
+  splashScreen,
+  textSize,
+} from './device.js';
 import { createDocumentAdapters } from './documents/createDocumentAdapters.js';
 import { filePicker } from './filePicker.js';
 import { files } from './files.js';
@@ -28,6 +36,7 @@ export function createPhoneAdapters() {
     printer: createPrinter(),
     sharing,
     splashScreen,
+    textSize,
     ...createBackupAdapters(),
     ...createBillingAdapters(),
     ...createDocumentAdapters(),

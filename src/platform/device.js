@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, useWindowDimensions } from 'react-native';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -42,3 +42,5 @@ export const linking = {
   openUrl: (url) => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
 };
+
+export const textSize = { useFontScale: () => useWindowDimensions().fontScale };

@@ -13,10 +13,14 @@ const SCENES = readdirSync(SCENES_DIRECTORY).flatMap((fileName) =>
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+// By default axe takes Figtree's "fi" ligature for an icon, and drops that text from the comparison.
+const CHECK_OPTIONS = [{ id: 'label-content-name-mismatch', options: { pixelThreshold: 1 } }];
+
 async function findViolations(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await waitUntilIdle(page);
   await page.evaluate(axeSource);
+  await page.evaluate((checks) => globalThis.axe.configure({ checks }), CHECK_OPTIONS);
   const { violations } = await page.evaluate(
     (runOnly) => globalThis.axe.run({ runOnly, resultTypes: ['violations'] }),
     WCAG_TAGS,

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { Badge } from '../common/Badge.js';
 import { Icon } from '../common/Icon.js';
 import { IconTile } from '../common/IconTile.js';
 import { Touchable } from '../common/Touchable.js';
+
+const MIN_TEXT_WIDTH = 130;
 
 /**
  * A row of a RowGroup or CardList. `value` and `badge` (`{ label, tone }`) stand on the right and
@@ -27,11 +30,12 @@ export function ListRow({
   onPress,
   ...touchableProps
 }) {
+  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
           <AppText variant="rowTitle">{title}</AppText>
           {subtitle ? (
             <AppText variant="secondary" numberOfLines={subtitleLineCount}>
@@ -83,6 +87,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.small,
     rowGap: SPACING.tiny,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
   status: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 });

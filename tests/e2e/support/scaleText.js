@@ -1,9 +1,16 @@
+import { waitUntilIdle } from './preview.js';
+
 /**
  * Imitates the phone's text size setting, which react-native-web lacks. It honours each element's
  * `maxFontSizeMultiplier`, read from React's tree because the prop never reaches the DOM.
  */
-export function scaleText(page, textScale) {
-  return page.evaluate((scale) => {
+export async function scaleText(page, textScale) {
+  await page.evaluate(
+    (scale) => globalThis.tallykeepDev.adapters.textSize.setFontScale(scale),
+    textScale,
+  );
+  await waitUntilIdle(page);
+  await page.evaluate((scale) => {
     function findMaxMultiplier(element) {
       let fiber =
         element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))]?.return;
