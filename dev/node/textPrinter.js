@@ -9,6 +9,7 @@ function extractLines(html) {
   const text = html
     .replace(/\s+/g, ' ')
     .replace(/<\/(p|div|h\d|tr|li|caption|text)>|<br\s*\/?>/g, '\n')
+    .replace(/<\/?(span|strong)[^>]*>/g, '')
     .replace(/<[^>]+>/g, ' ');
   return decode(text)
     .split('\n')

@@ -1,12 +1,14 @@
 /**
  * What a pack can be for. `scheduleTypes`, `documentKinds` and `letterKeys` choose its suggested
- * items, `coverTitle` heads the PDF, and `prompts` help with the statement.
+ * items, `packName` names it in the app, `coverTitle` heads the PDF, and `prompts` help with the
+ * statement.
  */
 export const PACK_PURPOSES = {
   sharedCare: {
     label: 'Show shared care',
     description: 'The nights the children stay',
     icon: 'moon',
+    packName: 'Shared care pack',
     coverTitle: 'Evidence of shared care',
     scheduleTypes: ['nights'],
     documentKinds: ['decision', 'evidence'],
@@ -21,6 +23,7 @@ export const PACK_PURPOSES = {
     label: 'Query payments or arrears',
     description: 'What was due and what was paid',
     icon: 'cash',
+    packName: 'Payments pack',
     coverTitle: 'Evidence of payments and arrears',
     scheduleTypes: ['payments', 'calls'],
     documentKinds: ['received', 'evidence'],
@@ -34,7 +37,8 @@ export const PACK_PURPOSES = {
   reconsideration: {
     label: 'Challenge a decision',
     description: 'Mandatory reconsideration',
-    icon: 'refresh-circle',
+    icon: 'flag',
+    packName: 'Decision challenge',
     coverTitle: 'Evidence for a mandatory reconsideration',
     scheduleTypes: ['nights', 'payments', 'calls'],
     documentKinds: ['decision', 'evidence'],
@@ -48,7 +52,8 @@ export const PACK_PURPOSES = {
   appeal: {
     label: 'Appeal to a tribunal',
     description: 'The whole story, in order',
-    icon: 'scale',
+    icon: 'library',
+    packName: 'Appeal pack',
     coverTitle: 'Evidence for an appeal',
     scheduleTypes: ['chronology', 'nights', 'payments', 'calls'],
     documentKinds: ['decision', 'received', 'evidence'],
@@ -63,6 +68,7 @@ export const PACK_PURPOSES = {
     label: 'Make a complaint',
     description: 'Delays, mistakes or poor service',
     icon: 'megaphone',
+    packName: 'Complaint pack',
     coverTitle: 'Evidence for a complaint',
     scheduleTypes: ['chronology', 'calls'],
     documentKinds: ['decision', 'received'],
@@ -77,6 +83,7 @@ export const PACK_PURPOSES = {
     label: 'Something else',
     description: 'For an adviser or your own file',
     icon: 'folder-open',
+    packName: 'Records pack',
     coverTitle: 'Child maintenance records',
     scheduleTypes: ['nights', 'payments', 'calls'],
     documentKinds: [],

@@ -68,9 +68,16 @@ export async function getPackChoices(context, caseId, scope) {
 }
 
 function toListEntry(item) {
-  const { reference, title, description, dateText, hasOnlyPhotos, isIncomplete } = item;
-  const fields = { reference, title, description, dateText, hasOnlyPhotos, isIncomplete };
-  return { ...fields, id: getItemKey(item), itemRef: toItemRef(item) };
+  return {
+    id: getItemKey(item),
+    itemRef: toItemRef(item),
+    reference: item.reference,
+    title: item.title,
+    description: item.shortDescription ?? item.description,
+    dateText: item.dateText,
+    hasOnlyPhotos: item.hasOnlyPhotos,
+    isIncomplete: item.isIncomplete,
+  };
 }
 
 /** Returns the newest `entries` of `type` to pick from, and `allItemRefs`, oldest first. */

@@ -73,6 +73,16 @@ const EVENT_LISTERS = {
   call: ({ call }) => [createCallEvent(call)],
 };
 
+/** A record that is both in a schedule and picked by itself is one event with two references. */
+function mergeRepeatedEvents(events) {
+  const isInSchedule = !events[0].item.id;
+  const groups = isInSchedule ? [events] : events.map((event) => [event]);
+  return groups.map((group) => {
+    const { item, ...event } = group[0];
+    return { ...event, references: group.map((member) => member.item.reference) };
+  });
+}
+
 /**
  * Returns `{ date, title, detail, isKeyEvent, references }`, oldest first. The events come from the
  * pack's own `items`, so the chronology cannot reveal a record that was left out.
@@ -86,14 +96,4 @@ export function buildChronology(items) {
   return [...groupBy(events, (event) => event.id ?? event).values()]
     .flatMap(mergeRepeatedEvents)
     .sort(compareByDate);
-}
-
-/** A record that is both in a schedule and picked by itself is one event with two references. */
-function mergeRepeatedEvents(events) {
-  const isInSchedule = !events[0].item.id;
-  const groups = isInSchedule ? [events] : events.map((event) => [event]);
-  return groups.map((group) => {
-    const { item, ...event } = group[0];
-    return { ...event, references: group.map((member) => member.item.reference) };
-  });
 }

@@ -13,9 +13,15 @@ function normalizePhone(phone) {
   return phone.replace(/\D/g, '').replace(/^(0044|44)?0?/, '');
 }
 
+/** A house number on a line of its own is searched for together with the street. */
+function normalizeFirstLine([firstLine = '', secondLine = '']) {
+  const value = normalizeText(firstLine);
+  return value.length >= MIN_VALUE_LENGTH ? value : value + normalizeText(secondLine);
+}
+
 function listSearchTerms({ addressLines, postcode, phone, email }) {
   return [
-    { label: 'address', value: normalizeText(addressLines[0] ?? '') },
+    { label: 'address', value: normalizeFirstLine(addressLines) },
     { label: 'postcode', value: normalizeText(postcode ?? '') },
     { label: 'phone number', value: normalizePhone(phone ?? '') },
     { label: 'email address', value: normalizeText(email ?? '') },

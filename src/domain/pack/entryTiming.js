@@ -25,8 +25,12 @@ export function toNightEntry({ entrySource, updatedAt }) {
   return { entrySource, createdAt: updatedAt };
 }
 
+/** No-break spaces keep the date on one line of a narrow column. */
+function formatTimestampDay(timestamp) {
+  return formatShortDay(toDay(timestamp)).replace(/ /g, '\u00A0');
+}
+
 export function describeEntryTiming(record, eventDay) {
-  const formatTimestampDay = (timestamp) => formatShortDay(toDay(timestamp));
   switch (getEntryTiming(record, eventDay)) {
     case 'pattern':
       return 'From a pattern';

@@ -22,6 +22,7 @@ function describeDocument({ document, files }) {
   return {
     title: document.title,
     description: `${DOCUMENT_KIND_LABELS[document.kind]} · ${describeFiles(files)}`,
+    shortDescription: describeFiles(files),
     date: document.documentDate,
     hasOnlyPhotos: files.every(({ mimeType }) => mimeType === 'image/jpeg'),
   };

@@ -79,15 +79,15 @@ function renderYear(names, year, months) {
       cells: [formatMonth(month.monthStart), ...listCountCells(month)],
     })),
     {
-      cells: [`Total shown for ${year}`, ...listCountCells(sumCounts(months))],
+      cells: ['Total', ...listCountCells(sumCounts(months))],
       isEmphasized: true,
     },
   ];
-  return markup`<div class="unbroken">
+  return markup`<div class="year unbroken">
     <h2>${year}: ${renderTypedText(names)}</h2>
     ${renderLegend(months)}
     <div>${months.map(renderMonth)}</div>
-    ${renderTable([{ heading: 'Month' }, ...COUNT_COLUMNS], rows)}
+    ${renderTable([{ heading: 'Month', className: 'date' }, ...COUNT_COLUMNS], rows)}
   </div>`;
 }
 

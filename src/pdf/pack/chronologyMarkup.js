@@ -12,7 +12,7 @@ import {
 const COLUMNS = [
   { heading: 'Date', className: 'date' },
   { heading: 'Event' },
-  { heading: 'See item', className: 'number' },
+  { heading: 'Item', className: 'number' },
 ];
 
 function createEventRow({ date, title, detail, isKeyEvent, references }) {

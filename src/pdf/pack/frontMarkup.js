@@ -8,25 +8,23 @@ import { splitLines } from '../../domain/profileSchema.js';
 import { WINDOW_DAY_COUNT } from '../../domain/sharedCare.js';
 import { formatCount, formatList } from '../../domain/text.js';
 import { markup } from '../html.js';
-import {
-  renderDetail,
-  renderFacts,
-  renderHeading,
-  renderRemark,
-  renderTypedText,
-} from './sharedMarkup.js';
+import { renderDetail, renderFacts, renderHeading, renderTypedText } from './sharedMarkup.js';
 
 function renderFigure(figure, detail) {
   return markup`<div class="figure"><strong>${figure}</strong>${renderDetail(detail)}</div>`;
 }
 
+function describeBand({ numerator, label }) {
+  return numerator === 0 ? 'no shared-care band' : `shared-care band ${label}`;
+}
+
 function renderNightFigures({ summary, reference }) {
-  const window = `the ${WINDOW_DAY_COUNT} days to ${formatLongDay(summary.endDate)}`;
+  const windowText = `the ${WINDOW_DAY_COUNT} days to ${formatLongDay(summary.endDate)}`;
   const coverage = summary.coversFullYear ? '' : ' The records cover only part of those days.';
   return [...groupBy(summary.children, (child) => child.nightCount)].map(([nightCount, children]) =>
     renderFigure(
-      `${formatCount(nightCount, 'night')} · shared-care band ${children[0].band.label.toLowerCase()}`,
-      markup`${renderTypedText(formatList(children.map(({ name }) => name)))}, with the paying parent in ${window}.${coverage} See item ${reference}.`,
+      `${formatCount(nightCount, 'night')} · ${describeBand(children[0].band)}`,
+      markup`${renderTypedText(formatList(children.map(({ name }) => name)))}, with the paying parent in ${windowText}.${coverage} See item ${reference}.`,
     ),
   );
 }
@@ -78,9 +76,7 @@ export function renderCover(content) {
     ${renderHeading({ eyebrow: 'Child maintenance', title: PACK_PURPOSES[purpose].coverTitle })}
     ${renderFacts(facts.map(({ label, value }) => ({ label, value: renderTypedText(value) })))}
     ${renderKeyFigures(items)}
-    <div class="declaration">${renderRemark(
-      'This pack is the parent’s own record. It was not produced or checked by the Child Maintenance Service, and its figures are worked out from what the parent recorded.',
-    )}</div>
+    <div class="declaration">This pack is the parent’s own record. It was not produced or checked by the Child Maintenance Service, and its figures are worked out from what the parent recorded.</div>
   </div>`;
 }
 

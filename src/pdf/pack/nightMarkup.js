@@ -95,7 +95,7 @@ export function renderNightSchedule(item, { caseRecord }) {
   return markup`${renderItemHeading(item)}
     ${renderBands(summary)}
     <h2>Totals from ${item.dateText}</h2>
-    ${renderTable([{ heading: 'Child' }, ...COUNT_COLUMNS], totalRows)}
+    ${renderTable([{ heading: 'Child', className: 'name' }, ...COUNT_COLUMNS], totalRows)}
     ${renderTimingRemark(PATTERN_SENTENCE)}
     ${renderMethod()}
     ${calendars.map(renderCalendars)}

@@ -22,7 +22,8 @@ table { width: 100%; border-collapse: collapse; }
 .data td, .facts th, .facts td { border-bottom: 0.5pt solid ${rule}; }
 .data .number, .amounts td { text-align: right; }
 .data td.number, .data td.date, .amounts td { white-space: nowrap; }
-.data .timing { width: 19%; padding-left: 8pt; font-size: 8.5pt; }
+.data .timing { width: 17%; padding-left: 8pt; font-size: 9pt; }
+.data .name { width: 24%; }
 .data td.date { width: 1%; padding-right: 12pt; }
 .emphasis th, .emphasis td { font-weight: bold; }
 .facts th { width: 32%; font-weight: normal; color: ${secondaryText}; }
@@ -45,6 +46,7 @@ table { width: 100%; border-collapse: collapse; }
 .signature .line { border-bottom: 0.75pt solid ${text}; }
 .signature table { width: 70%; }
 
+.year .data td { padding-top: 2pt; padding-bottom: 2pt; }
 .month { display: inline-block; width: 22.6%; margin: 0 2.3% 8pt 0; vertical-align: top; }
 .month table { table-layout: fixed; border-collapse: separate; border-spacing: 1pt; font-size: 7.5pt; line-height: 1; }
 .month caption { padding: 2pt 1pt; font-size: 8.5pt; text-align: left; white-space: nowrap; }

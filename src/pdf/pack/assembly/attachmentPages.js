@@ -1,4 +1,5 @@
 import {
+  AnnotationFlags,
   clip,
   endPath,
   PDFName,
@@ -33,6 +34,33 @@ function getVisibleBox(page) {
   return { x, y, width, height };
 }
 
+function isOutsideBox(annotation, { x, y, width, height }) {
+  const [x1, y1, x2, y2] =
+    annotation.context.getLiteral(annotation.lookup(PDFName.of('Rect'))) ?? [];
+  return (
+    Math.max(x1, x2) <= x ||
+    Math.min(x1, x2) >= x + width ||
+    Math.max(y1, y2) <= y ||
+    Math.min(y1, y2) >= y + height
+  );
+}
+
+/** Keeps annotations out of the new margins: a crop hid some, and icons ignore scale and rotation. */
+function confineAnnotations({ node, doc: { context } }, box) {
+  const flagsKey = PDFName.of('F');
+  for (const ref of node.Annots().asArray()) {
+    const annotation = context.lookup(ref);
+    const flags = annotation.lookup(flagsKey)?.asNumber() ?? 0;
+    annotation.set(
+      flagsKey,
+      context.obj(flags & ~(AnnotationFlags.NoZoom | AnnotationFlags.NoRotate)),
+    );
+    if (isOutsideBox(annotation, box)) {
+      node.removeAnnot(ref);
+    }
+  }
+}
+
 /** Scales `page` onto A4 in its own orientation. Its text, annotations and /Rotate stay. */
 function fitPageToA4(page) {
   const box = getVisibleBox(page);
@@ -56,6 +84,7 @@ function fitPageToA4(page) {
     ]),
     registerContentStream(page.doc, [popGraphicsState()]),
   );
+  confineAnnotations(page, box);
   page.scaleAnnotations(factor, factor);
   // Moving the sheet instead of the content keeps the annotations over the text that they mark.
   const sheet = [

@@ -8,13 +8,17 @@ import { ReadOnlyBanner } from '../../../components/plan/ReadOnlyBanner.js';
 import { getErrorMessage } from '../../../content/errorMessages/index.js';
 import { useBackButton } from '../../../hooks/useBackButton.js';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused.js';
-import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { SPACING } from '../../../styles/tokens.js';
 
 export const STEP_COUNT = 4;
 
 export function BuilderHeading({ stepNumber, title }) {
-  return <StepHeader stepNumber={stepNumber} stepCount={STEP_COUNT} title={title} />;
+  return (
+    <>
+      <StepHeader stepNumber={stepNumber} stepCount={STEP_COUNT} title={title} />
+      <ReadOnlyBanner />
+    </>
+  );
 }
 
 /** A step's screen. `onBack` also takes Android's back button; without it, both leave the builder. */
@@ -24,12 +28,8 @@ export function BuilderFrame({ title = 'Dispute pack', onBack, ...screenProps })
   return <Screen title={title} onBack={onBack} {...screenProps} />;
 }
 
-/** The step's main button under a one-line `summary`, or the reason why editing is locked. */
+/** The step's main button under a one-line `summary`. */
 export function BuilderFooter({ summary, error, ...buttonProps }) {
-  const { canEdit } = usePlanAccess();
-  if (!canEdit) {
-    return <ReadOnlyBanner />;
-  }
   return (
     <View style={styles.footer}>
       {error && <MessageBox tone="error" message={getErrorMessage(error)} />}

@@ -26,7 +26,11 @@ export function IndexRow({ entry, index, entryCount, isReordering, onMove, onPre
       </>
     );
     return (
-      <ListRow title={title} subtitle={`${reference} · ${entry.dateText}`} accessory={arrows} />
+      <ListRow
+        title={title}
+        subtitle={entry.itemRef.id ? `${reference} · ${entry.dateText}` : reference}
+        accessory={arrows}
+      />
     );
   }
   const subtitle = describeEntry(entry);

@@ -19,7 +19,7 @@ function PackBuilder({ savedDraft }) {
   const context = useServiceContext();
   const caseId = useCase().id;
   const today = useToday();
-  const { canEdit } = usePlanAccess();
+  const { canEdit, requireEditAccess } = usePlanAccess();
   const [draft, setDraft] = useState(() => savedDraft ?? createEmptyDraft(today));
   const autosave = useAutosave((value) => savePackDraft(context, caseId, value));
   const { build, startBuild, closeBuild } = usePackBuild(caseId, autosave.flushSave);
@@ -27,16 +27,16 @@ function PackBuilder({ savedDraft }) {
   function updateDraft(changes) {
     const nextDraft = { ...draft, ...changes };
     setDraft(nextDraft);
-    // Without a plan the user can still step back through a draft to read it.
+    // Without a plan the user can still step through a draft to read it.
     if (canEdit) {
       autosave.scheduleSave(nextDraft);
     }
   }
 
-  function buildItems(itemRefs) {
+  const buildItems = requireEditAccess('pack', (itemRefs) => {
     updateDraft({ itemRefs });
     startBuild({ ...draft, itemRefs });
-  }
+  });
 
   function returnToIndex() {
     closeBuild();

@@ -4,7 +4,7 @@ import { MessageBox } from '../../../components/common/MessageBox.js';
 import { SwitchRow } from '../../../components/forms/SwitchRow.js';
 import { getErrorMessage } from '../../../content/errorMessages/index.js';
 import { LARGE_PACK_BYTES } from '../../../domain/pack/packSize.js';
-import { formatCount, formatFileSize, formatList } from '../../../domain/text.js';
+import { formatFileSize, formatList } from '../../../domain/text.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 
 const MAX_LISTED_MATCH_COUNT = 8;
@@ -73,8 +73,8 @@ function describeDisclosure(includesContactDetails, documentCount) {
     return 'Your address, phone and email will be on the cover and in your letters.';
   }
   return documentCount > 0
-    ? `Your address, phone and email are left out, but check your ${formatCount(documentCount, 'document')} for them.`
-    : 'Your address, phone and email are left out.';
+    ? 'Tallykeep adds no address, phone or email, but the documents you attach may show them. Check each one.'
+    : 'Tallykeep adds no address, phone or email.';
 }
 
 export function PrivacyControls({ includesContactDetails, documentCount, onChange }) {

@@ -67,11 +67,11 @@ export function PackSection() {
   );
 
   function renderPack(pack) {
-    const { icon, coverTitle } = PACK_PURPOSES[pack.purpose];
+    const { icon, packName } = PACK_PURPOSES[pack.purpose];
     return (
       <ListRow
         icon={icon}
-        title={coverTitle}
+        title={packName}
         subtitle={`${formatTimestamp(pack.createdAt)}\n${describePackFile(pack)}`}
         hasChevron
         onPress={() => navigation.navigate('PackViewer', { packId: pack.id })}

@@ -82,7 +82,7 @@ function PackActionsSheet({ pack, onClose }) {
 function PackViewer({ pack }) {
   const { PdfViewer } = useServiceContext();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = PACK_PURPOSES[pack.purpose].coverTitle;
+  const title = PACK_PURPOSES[pack.purpose].packName;
   const privacyText = pack.includesContactDetails ? ' · Has your contact details' : '';
   const footer = (
     <>

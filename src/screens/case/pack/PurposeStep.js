@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../../components/cards/Card.js';
 import { ListRow } from '../../../components/cards/ListRow.js';
+import { AppText } from '../../../components/common/AppText.js';
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { RadioField } from '../../../components/forms/RadioField.js';
 import { TextField } from '../../../components/forms/TextField.js';
@@ -8,6 +10,7 @@ import { PACK_PURPOSES } from '../../../content/packPurposes.js';
 import { parseInput } from '../../../domain/errors.js';
 import { purposeStepSchema } from '../../../domain/pack/packSchemas.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
+import { SPACING } from '../../../styles/tokens.js';
 import { BuilderFooter, BuilderFrame, BuilderHeading } from './BuilderFrame.js';
 
 const PURPOSE_OPTIONS = Object.entries(PACK_PURPOSES).map(([value, purpose]) => ({
@@ -77,13 +80,17 @@ export function PurposeStep({ draft, saveError, onChange }) {
             isDisabled={!canEdit}
             onChange={(statement) => changeFields({ statement })}
           />
-          <MessageBox
-            icon="bulb"
-            title="It helps to answer"
-            message={purpose.prompts.map((prompt) => `•  ${prompt}`).join('\n')}
-          />
+          <MessageBox icon="bulb" title="It helps to answer">
+            {purpose.prompts.map((prompt) => (
+              <AppText key={prompt} variant="secondary" color="brandText" style={styles.prompt}>
+                {prompt}
+              </AppText>
+            ))}
+          </MessageBox>
         </>
       )}
     </BuilderFrame>
   );
 }
+
+const styles = StyleSheet.create({ prompt: { marginTop: SPACING.tiny } });
