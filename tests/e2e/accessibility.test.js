@@ -13,23 +13,33 @@ const SCENES = readdirSync(SCENES_DIRECTORY).flatMap((fileName) =>
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-// By default axe takes Figtree's "fi" ligature for an icon, and drops that text from the comparison.
-const CHECK_OPTIONS = [{ id: 'label-content-name-mismatch', options: { pixelThreshold: 1 } }];
+/** Runs in the page. */
+async function runAxe(tags) {
+  const { axe } = globalThis;
+  const { violations } = await axe.run({
+    runOnly: tags,
+    resultTypes: ['violations'],
+    elementRef: true,
+  });
+  const descriptions = [];
+  for (const { id, nodes } of violations) {
+    for (const { element, html, failureSummary } of nodes) {
+      // axe sees only part of the text of a row that the fold cuts, so check it again in full view.
+      element.scrollIntoView({ block: 'center' });
+      if ((await axe.run(element, { runOnly: [id] })).violations.length > 0) {
+        descriptions.push(`${id}: ${html.slice(0, 160)} ${failureSummary}`);
+      }
+    }
+  }
+  return descriptions;
+}
 
 async function findViolations(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await waitUntilIdle(page);
   await page.evaluate(axeSource);
-  await page.evaluate((checks) => globalThis.axe.configure({ checks }), CHECK_OPTIONS);
-  const { violations } = await page.evaluate(
-    (runOnly) => globalThis.axe.run({ runOnly, resultTypes: ['violations'] }),
-    WCAG_TAGS,
-  );
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(
-      ({ html, failureSummary }) => `${colorScheme} ${id}: ${html.slice(0, 160)} ${failureSummary}`,
-    ),
-  );
+  const descriptions = await page.evaluate(runAxe, WCAG_TAGS);
+  return descriptions.map((description) => `${colorScheme} ${description}`);
 }
 
 test.each(SCENES)('$fileName: $name has no axe-core violations', async (scene) => {

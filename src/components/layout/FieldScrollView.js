@@ -29,6 +29,7 @@ export function FieldScrollView({ children, onScroll, ...scrollProps }) {
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={trackScrollOffset}
