@@ -29,7 +29,7 @@ test('a guide can be found and read with no plan and no network', async () => {
   const page = await openToolOffline('Guidance');
 
   await fillField(page, 'Search the guides', 'DEO');
-  await pressButton(page, 'Money is being taken from my wages or bank');
+  await pressButton(page, /^Money is being taken from my wages or bank/);
 
   await getControl(page, 'heading', 'From your wages').waitFor();
 });

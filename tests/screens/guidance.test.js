@@ -7,7 +7,7 @@ const COMPLAINT_TITLE = 'Making a complaint and taking it further';
 async function openComplaintArticle(options) {
   const context = await openTool('Guidance', options);
   await fillField('Search the guides', 'ombudsman');
-  await pressButton(COMPLAINT_TITLE);
+  await pressButton(new RegExp(`^${COMPLAINT_TITLE}`));
   return context;
 }
 
@@ -15,7 +15,7 @@ test('with no plan, the guides are listed under their topics', async () => {
   await openTool('Guidance');
 
   expect(screen.getByRole('heading', { name: 'The amount' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'How the amount is worked out' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^How the amount is worked out/ })).toBeOnTheScreen();
 });
 
 test('a search with no results offers the whole list again', async () => {

@@ -38,7 +38,7 @@ export const SCENES = [
       await captureScreen('guidance-no-results');
       await fillField(page, 'Search the guides', 'mandatory reconsideration');
       await captureScreen('guidance-search');
-      await pressButton(page, 'Asking CMS to look at a decision again');
+      await pressButton(page, /^Asking CMS to look at a decision again/);
       await captureScreen('article');
       await scrollToHeading(page, 'What to do');
       await captureScreen('article-steps');

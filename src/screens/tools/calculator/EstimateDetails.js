@@ -134,8 +134,10 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.gap,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.gap,
     paddingVertical: SPACING.gap,
   },
-  lineLabel: { flex: 1 },
+  lineLabel: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
 });

@@ -8,8 +8,6 @@ export function ArticleRow({ article }) {
       icon={article.icon}
       title={article.title}
       subtitle={article.summary}
-      label={article.title}
-      accessibilityHint={article.summary}
       hasChevron
       onPress={() => navigation.navigate('Article', { articleId: article.id })}
     />
