@@ -10,6 +10,10 @@ const IMAGE_SIGNATURES = {
   heif: /^[^]{4}ftyp(hei[cxms]|hev[cx]|m[is]f1|avif)/,
 };
 
+const PNG_SIGNATURE_BYTES = 8;
+// Each chunk has a length, a type and a checksum of four bytes each.
+const PNG_CHUNK_OVERHEAD_BYTES = 12;
+
 const JPEG_MARKERS = { prefix: 0xff, startOfScan: 0xda, endOfImage: 0xd9 };
 // APP1 holds EXIF and XMP, APP13 holds IPTC, and COM holds free text.
 const JPEG_METADATA_MARKERS = [0xe1, 0xed, 0xfe];
@@ -63,12 +67,25 @@ function hasJpegEndMarker(bytes) {
   return index > scanIndex;
 }
 
+function hasPngEndChunk(bytes) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  let index = PNG_SIGNATURE_BYTES;
+  while (index + PNG_CHUNK_OVERHEAD_BYTES <= bytes.length) {
+    if (String.fromCharCode(...bytes.subarray(index + 4, index + 8)) === 'IEND') {
+      return true;
+    }
+    index += view.getUint32(index) + PNG_CHUNK_OVERHEAD_BYTES;
+  }
+  return false;
+}
+
 const END_MARKER_CHECKS = {
   pdf: (bytes) => readTail(bytes).includes('%%EOF'),
   jpeg: hasJpegEndMarker,
+  png: hasPngEndChunk,
 };
 
-/** pdf-lib and the phones' JPEG decoders accept a truncated file and silently lose its content. */
+/** pdf-lib and the phones' image decoders accept a truncated file and silently lose its content. */
 export function isTruncated(bytes, format) {
   return END_MARKER_CHECKS[format]?.(bytes) === false;
 }

@@ -7,6 +7,7 @@ import { detectFileFormat, isTruncated } from '../domain/fileFormats.js';
 import { getTemporaryPath } from '../domain/storagePaths.js';
 import { createPhotoPdf } from '../pdf/createPhotoPdf.js';
 import { normalizePdf } from '../pdf/normalizePdf.js';
+import { discardPaths } from './storageService.js';
 
 export const FILE_EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg' };
 
@@ -14,21 +15,16 @@ function createTemporaryPath(context, extension) {
   return getTemporaryPath(`${context.generateId()}.${extension}`);
 }
 
-/** Never rejects, because the next launch removes whatever is left. */
-export async function deleteFiles(context, paths) {
-  await Promise.allSettled(paths.map((path) => context.files.deletePath(path)));
-}
-
 /** Deletes the staged files among `files`, and leaves the saved ones. */
 export function discardStagedFiles(context, files) {
-  return deleteFiles(
+  return discardPaths(
     context,
     files.filter((file) => !file.id).map((file) => file.filePath),
   );
 }
 
 export function discardPickedFiles(context, pickedFiles) {
-  return deleteFiles(
+  return discardPaths(
     context,
     pickedFiles.map((pickedFile) => pickedFile.path),
   );

@@ -7,7 +7,6 @@ import { parseInput } from '../domain/errors.js';
 import { getCaseFilePath } from '../domain/storagePaths.js';
 import { reconcileDeadlineAlerts, syncDeadlineReminders } from './decisionService.js';
 import {
-  deleteFiles,
   discardPickedFiles,
   discardStagedFiles,
   FILE_EXTENSIONS,
@@ -17,6 +16,7 @@ import { deleteLinkedReminders } from './linkedReminderService.js';
 import { reconcileNotifications } from './notificationService.js';
 import { assertCanEdit } from './planService.js';
 import { createChanges, createRecord, getToday } from './recordStamps.js';
+import { discardPaths } from './storageService.js';
 
 // A missed deadline stays open this long, so that Home leads to the guidance on late requests.
 const PASSED_DEADLINE_DAY_COUNT = 30;
@@ -89,7 +89,7 @@ async function writeWithFiles(context, caseId, files, writeRows) {
     }
     return await context.database.write((connection) => writeRows(connection, fileRows));
   } catch (error) {
-    await deleteFiles(context, copiedPaths);
+    await discardPaths(context, copiedPaths);
     throw error;
   }
 }
@@ -162,7 +162,7 @@ export async function updateDocument(context, caseId, documentId, input) {
   const removedFiles = previousFiles.filter(
     ({ id }) => !input.files.some((file) => file.id === id),
   );
-  await deleteFiles(
+  await discardPaths(
     context,
     removedFiles.map(({ filePath }) => filePath),
   );
@@ -179,7 +179,7 @@ export async function deleteDocument(context, caseId, documentId) {
     await documentRepository.deleteRecords(connection, caseId, [documentId]);
     return document;
   });
-  await deleteFiles(
+  await discardPaths(
     context,
     files.map(({ filePath }) => filePath),
   );

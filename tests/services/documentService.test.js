@@ -88,7 +88,8 @@ describe('import', () => {
     ['fileUnsupported', async () => new Uint8Array(Buffer.from('PK a word processor file'))],
     ['fileTooLarge', async () => new Uint8Array(50 * 1024 * 1024 + 1)],
     ['fileTruncated', async () => (await createPhotoBytes()).subarray(0, -10)],
-    ['imageUnreadable', async () => (await createPhotoBytes({ format: 'png' })).subarray(0, 20)],
+    ['fileTruncated', async () => (await createPhotoBytes({ format: 'png' })).subarray(0, -10)],
+    ['imageUnreadable', async () => (await createPhotoBytes({ format: 'webp' })).subarray(0, 20)],
   ])('%s in the second file leaves no row and no file', async (code, createBytes) => {
     const result = importFiles(await createPdfBytes(), await createBytes());
 

@@ -6,7 +6,8 @@ import { Screen } from '../../../components/layout/Screen.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { countPages, getPageRangeLabel } from '../../../domain/documentLabels.js';
 import { isPhoto } from '../../../domain/fileFormats.js';
-import { deleteFiles, writePhotoPdf } from '../../../services/documentFileService.js';
+import { writePhotoPdf } from '../../../services/documentFileService.js';
+import { discardPaths } from '../../../services/storageService.js';
 
 function PhotoViewer({ path, label }) {
   const context = useServiceContext();
@@ -20,7 +21,7 @@ function PhotoViewer({ path, label }) {
     );
     writing.then(setResult);
     return () => {
-      writing.then((result) => result.pdfPath && deleteFiles(context, [result.pdfPath]));
+      writing.then((result) => result.pdfPath && discardPaths(context, [result.pdfPath]));
     };
   }, [attemptCount, context, path]);
 

@@ -3,12 +3,12 @@ import { useServiceContext } from '../../../context/ServiceContext.js';
 import { AppError } from '../../../domain/errors.js';
 import { useAction } from '../../../hooks/useAction.js';
 import {
-  deleteFiles,
   discardPickedFiles,
   discardStagedFiles,
   stageFile,
   stageRotatedPhoto,
 } from '../../../services/documentFileService.js';
+import { discardPaths } from '../../../services/storageService.js';
 
 const PASSWORD_ERROR_CODES = ['pdfPasswordRequired', 'pdfPasswordIncorrect'];
 
@@ -27,7 +27,7 @@ export function useFileStaging(form) {
   useEffect(
     () => () => {
       abortController.abort();
-      deleteFiles(context, [...temporaryPaths]);
+      discardPaths(context, [...temporaryPaths]);
     },
     [abortController, context, temporaryPaths],
   );
