@@ -2,11 +2,24 @@ import { render, screen } from '@testing-library/react-native';
 import { ARTICLES } from '../../src/content/guidance/index.js';
 import { ArticleBody } from '../../src/screens/tools/guidance/ArticleBody.js';
 
-// A string outside a Text component throws on a phone but not in the browser preview.
-test.each(ARTICLES)('article $id renders inside Text with no Markdown left', ({ body }) => {
-  render(<ArticleBody markdown={body} onLinkPress={() => {}} />, {
-    unstable_validateStringsRenderedWithinText: true,
+function listStringsOutsideText(node) {
+  if (typeof node === 'string') {
+    return [node];
+  }
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listStringsOutsideText);
+}
+
+describe.each(ARTICLES)('article $id', ({ body }) => {
+  beforeEach(() => {
+    render(<ArticleBody markdown={body} onLinkPress={() => {}} />);
   });
 
-  expect(screen.queryAllByText(/\*\*|##|\]\(/)).toEqual([]);
+  // Such a string is an error on a phone, but the browser preview shows it.
+  test('renders no string outside a Text component', () => {
+    expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
+  });
+
+  test('shows no Markdown syntax', () => {
+    expect(screen.queryAllByText(/\*\*|##|\]\(/)).toHaveLength(0);
+  });
 });
