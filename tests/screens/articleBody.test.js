@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { ARTICLES } from '../../src/content/guidance/index.js';
 import { ArticleBody } from '../../src/screens/tools/guidance/ArticleBody.js';
+import { flushUpdates } from '../support/renderApp.js';
 
 function listStringsOutsideText(node) {
   if (typeof node === 'string') {
@@ -10,8 +11,9 @@ function listStringsOutsideText(node) {
 }
 
 describe.each(ARTICLES)('article $id', ({ body }) => {
-  beforeEach(() => {
+  beforeEach(async () => {
     render(<ArticleBody markdown={body} onLinkPress={() => {}} />);
+    await flushUpdates();
   });
 
   // Such a string is an error on a phone, but the browser preview shows it.
