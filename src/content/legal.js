@@ -17,7 +17,7 @@ export const TERMS_OF_USE = {
       heading: 'Plans and payment',
       paragraphs: [
         'Recording nights, payments and calls, and using documents, letters, the timeline and the dispute pack, needs a monthly or yearly plan. Everything else is free. There are no ads and no other purchases.',
-        'You buy a plan through the App Store or Google Play, at the price shown before you confirm. That store takes the payment, and its own terms apply too.',
+        "You buy a plan through your phone's app store, at the price shown before you confirm. That store takes the payment, and its own terms apply too.",
         'A plan renews automatically for the same length of time until you cancel it. The store tells you about a price change before it applies.',
       ],
     },
@@ -79,7 +79,7 @@ export const PRIVACY_POLICY = {
     {
       heading: 'Purchases',
       paragraphs: [
-        'Apple or Google handles payment under its own privacy policy. Tallykeep asks the store for prices and whether you have a plan, and sends it none of your records. The store gives us sales reports, never your card details.',
+        'Your app store handles payment under its own privacy policy. Tallykeep asks the store for prices and whether you have a plan, and sends it none of your records. The store gives us sales reports, never your card details.',
         "The plan appears in your store account's purchase history and receipts. Bear that in mind if someone else can see that account.",
       ],
     },

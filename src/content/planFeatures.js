@@ -3,7 +3,7 @@ export const PLAN_FEATURES = {
   nights: {
     icon: 'moon',
     title: 'Nights',
-    summary: 'Log each stay and see your shared-care band.',
+    summary: 'Each stay, and your shared-care band',
     benefits: [
       'Log an overnight stay in one tap',
       'See your shared-care band as it changes',
@@ -13,7 +13,7 @@ export const PLAN_FEATURES = {
   payments: {
     icon: 'cash',
     title: 'Payments',
-    summary: 'What was due, what arrived and what is owed.',
+    summary: 'What was due, paid and still owed',
     benefits: [
       'Record what was due and what was paid',
       'See shortfalls and arrears to the penny',
@@ -23,7 +23,7 @@ export const PLAN_FEATURES = {
   calls: {
     icon: 'call',
     title: 'Call log',
-    summary: 'Who you spoke to and what they said.',
+    summary: 'Who you spoke to, and what they said',
     benefits: [
       'Note who you spoke to, and when',
       'Keep what they said and promised',
@@ -33,7 +33,7 @@ export const PLAN_FEATURES = {
   documents: {
     icon: 'folder',
     title: 'Documents',
-    summary: 'Letters, decisions and evidence in one place.',
+    summary: 'Decisions and evidence in one place',
     benefits: [
       'Keep letters and evidence together',
       'Add them from your camera or files',
@@ -43,7 +43,7 @@ export const PLAN_FEATURES = {
   letters: {
     icon: 'mail',
     title: 'Letters',
-    summary: 'Ready to send, with your details filled in.',
+    summary: 'Written for you, ready to send',
     benefits: [
       'Challenge a decision, or complain',
       'Your details are filled in for you',
@@ -53,7 +53,7 @@ export const PLAN_FEATURES = {
   timeline: {
     icon: 'time',
     title: 'Timeline',
-    summary: 'Your whole case in date order.',
+    summary: 'Your whole case in date order',
     benefits: [
       'See your whole case in date order',
       'Spot when your shared-care band changed',
@@ -63,10 +63,10 @@ export const PLAN_FEATURES = {
   pack: {
     icon: 'document-text',
     title: 'Dispute pack',
-    summary: 'One PDF for a caseworker or tribunal.',
+    summary: 'One PDF for a caseworker or tribunal',
     benefits: [
       'One PDF for a caseworker or tribunal',
-      'With a cover, your statement and an index',
+      'With your statement and an index',
       'You choose the records that go in',
     ],
   },
@@ -74,7 +74,7 @@ export const PLAN_FEATURES = {
 
 /** Shown when the paywall opens from no particular feature. */
 export const WHOLE_PLAN = {
-  title: 'Your case',
+  title: 'Full access',
   benefits: [
     'Record nights, payments and calls',
     'Keep documents and write letters',

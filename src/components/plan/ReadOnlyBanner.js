@@ -1,41 +1,82 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
+import { View } from 'react-native';
 import { PlanFeatureContext } from '../../context/PlanGateContext.js';
+import { createThemedStyles } from '../../context/ThemeContext.js';
 import { usePlanAccess } from '../../hooks/usePlanAccess.js';
-import { MessageBox } from '../common/MessageBox.js';
+import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
+import { AppText } from '../common/AppText.js';
+import { Icon } from '../common/Icon.js';
+import { Touchable } from '../common/Touchable.js';
+
+// The banner does not scroll, so at full size it would leave no room for the records.
+const MAX_FONT_SCALE = 1.4;
 
 const BANNERS = {
   expired: {
-    message: 'Your plan has ended. You can read everything, but not edit or export.',
+    icon: 'lock-closed',
+    message: 'Your plan has ended. You can read, but not edit or export.',
     actionLabel: 'Renew',
   },
   unconfirmed: {
     icon: 'cloud-offline',
-    message: 'Go online so your plan can be confirmed. Editing is paused until then.',
+    message: 'Editing is paused. Go online to confirm your plan.',
     actionLabel: 'Check now',
   },
   locked: {
-    message: "You need a plan to save changes. What you've typed stays here meanwhile.",
+    icon: 'lock-closed',
+    message: "You need a plan to save. What you've typed stays here.",
     actionLabel: 'See plans',
   },
 };
 
 /** Says why editing is locked. Renders nothing with full access, or on a free screen with no plan. */
 export function ReadOnlyBanner() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const planFeature = useContext(PlanFeatureContext);
   const { access } = usePlanAccess();
   if (access === 'full' || (access === 'locked' && !planFeature)) {
     return null;
   }
-  const { icon = 'lock-closed', message, actionLabel } = BANNERS[access];
-  const openPaywall = () => navigation.navigate('Paywall', { planFeature });
+  const { icon, message, actionLabel } = BANNERS[access];
+  const textProps = { color: 'warning', maxFontSizeMultiplier: MAX_FONT_SCALE };
   return (
-    <MessageBox
-      tone="warning"
-      icon={icon}
-      message={message}
-      actions={[{ label: actionLabel, onPress: openPaywall }]}
-    />
+    <View style={styles.banner}>
+      <Icon name={icon} color="warning" size={20} />
+      <AppText {...textProps} variant="secondary" style={styles.message}>
+        {message}
+      </AppText>
+      <Touchable
+        label={actionLabel}
+        onPress={() => navigation.navigate('Paywall', { planFeature })}
+        style={styles.action}
+      >
+        <AppText {...textProps} variant="label">
+          {actionLabel}
+        </AppText>
+      </Touchable>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    padding: SPACING.small,
+    paddingLeft: SPACING.gap,
+    borderRadius: RADII.button,
+    backgroundColor: colors.warningTint,
+  },
+  message: { flex: 1 },
+  action: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.gap,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+    borderColor: colors.warning,
+  },
+}));

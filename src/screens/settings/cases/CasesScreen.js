@@ -10,22 +10,20 @@ import { describeCase } from '../../../domain/caseLabels.js';
 import { selectActiveCase } from '../../../store/createAppStore.js';
 import { CaseActionsSheet } from './CaseActionsSheet.js';
 
-function CaseGroup({ heading, cases, activeCaseId, onSelect }) {
+function CaseGroup({ heading, cases, onSelect }) {
   if (cases.length === 0) {
     return null;
   }
   return (
     <>
-      {heading && <SectionHeading>{heading}</SectionHeading>}
+      <SectionHeading>{heading}</SectionHeading>
       <RowGroup>
         {cases.map((caseRecord) => (
           <ListRow
             key={caseRecord.id}
             icon={caseRecord.archived ? 'archive' : 'folder'}
-            tone={caseRecord.archived ? 'neutral' : 'brand'}
             title={caseRecord.nickname}
             subtitle={describeCase(caseRecord)}
-            badge={caseRecord.id === activeCaseId ? { label: 'In use', tone: 'success' } : null}
             hasChevron
             onPress={() => onSelect(caseRecord.id)}
           />
@@ -40,7 +38,12 @@ export function CasesScreen({ navigation }) {
   const activeCaseId = useAppStore((state) => selectActiveCase(state)?.id);
   const [selectedCaseId, setSelectedCaseId] = useState(null);
   const selectedCase = cases.find(({ id }) => id === selectedCaseId);
-  const groupProps = { activeCaseId, onSelect: setSelectedCaseId };
+  const otherCases = cases.filter(({ id }) => id !== activeCaseId);
+  const groups = {
+    'In use': cases.filter(({ id }) => id === activeCaseId),
+    'Other cases': otherCases.filter(({ archived }) => !archived),
+    Archived: otherCases.filter(({ archived }) => archived),
+  };
   return (
     <Screen
       title="Cases"
@@ -51,12 +54,14 @@ export function CasesScreen({ navigation }) {
       <AppText color="textSecondary">
         Each case has its own records, documents and letters. Nothing crosses between them.
       </AppText>
-      <CaseGroup cases={cases.filter(({ archived }) => !archived)} {...groupProps} />
-      <CaseGroup
-        heading="Archived"
-        cases={cases.filter(({ archived }) => archived)}
-        {...groupProps}
-      />
+      {Object.entries(groups).map(([heading, groupCases]) => (
+        <CaseGroup
+          key={heading}
+          heading={heading}
+          cases={groupCases}
+          onSelect={setSelectedCaseId}
+        />
+      ))}
       {selectedCase && (
         <CaseActionsSheet
           caseRecord={selectedCase}
