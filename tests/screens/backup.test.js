@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { rememberBackupKey } from '../../src/services/backupKeyService.js';
+import { updateSettings } from '../../src/services/settingsService.js';
 import {
   addCall,
   createBackupBytes,
@@ -204,16 +205,26 @@ describe('restoring', () => {
     expect(await findRestoredHome()).toBeOnTheScreen();
   });
 
-  test('continues when the app reports going to the background', async () => {
-    const context = await openRestoreWithBackup();
-    await submitPassphrase(PASSPHRASE);
+  test("continues after Android's picker sends the app to the background and it locks", async () => {
+    const { context } = await createContextWithCase();
+    await updateSettings(context, { lockEnabled: true });
+    await openBackupScreen(context);
+    await pressButton(/^Restore from a backup/);
+    const { pickFiles } = context.filePicker;
+    context.filePicker.pickFiles = () => {
+      context.appState.setState('background');
+      context.clock.advanceTime(DAY_MS);
+      return pickFiles();
+    };
 
-    await act(async () => context.appState.setState('background'));
+    await chooseBackup(context);
     await act(async () => context.appState.setState('active'));
+    await submitPassphrase(PASSPHRASE);
     await pressButton('Restore this backup');
     await pressButton('Replace everything');
 
     expect(await findRestoredHome()).toBeOnTheScreen();
+    expect(context.biometrics.promptMessages).toHaveLength(2);
   });
 
   test('deletes the decrypted files when the user leaves', async () => {

@@ -3,6 +3,7 @@ import { ListRow } from '../../../components/cards/ListRow.js';
 import { SummaryCard } from '../../../components/cards/SummaryCard.js';
 import { AppText } from '../../../components/common/AppText.js';
 import { SectionHeading } from '../../../components/common/SectionHeading.js';
+import { ScrollPage } from '../../../components/layout/Screen.js';
 import { describeCase } from '../../../domain/caseLabels.js';
 import { formatShortDay, formatTime, toDay } from '../../../domain/dates.js';
 import { formatCount, formatFileSize, formatInteger } from '../../../domain/text.js';
@@ -23,12 +24,15 @@ function describeFiles({ fileCount, fileSizeBytes }) {
     : `${formatCount(fileCount, 'attached file')}, ${formatFileSize(fileSizeBytes)}`;
 }
 
-/** `children` are notices, which stand between the date and the lists. */
+/**
+ * `children` are notices, which stand between the date and the lists. The page holds no control,
+ * so it takes the focus itself for a keyboard to scroll it.
+ */
 export function BackupContents({ summary, children }) {
   const { createdAt, cases, recordCounts } = summary;
   const recordTypes = RECORD_TYPES.filter(({ key }) => recordCounts[key] > 0);
   return (
-    <>
+    <ScrollPage tabIndex={0}>
       <SummaryCard
         caption="Backup made"
         badgeLabel={formatTime(createdAt)}
@@ -57,6 +61,6 @@ export function BackupContents({ summary, children }) {
           <ListRow key={key} icon={icon} title={title} value={formatInteger(recordCounts[key])} />
         ))}
       </RowGroup>
-    </>
+    </ScrollPage>
   );
 }

@@ -28,7 +28,11 @@ const REPLACE_QUESTION = {
 export function CheckResultStep({ title, stagedBackup }) {
   const navigation = useNavigation();
   return (
-    <Screen title={title} footer={<Button label="Done" onPress={navigation.goBack} />}>
+    <Screen
+      title={title}
+      isScrollable={false}
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
       <BackupContents summary={stagedBackup.summary}>
         <MessageBox
           tone="success"
@@ -80,7 +84,11 @@ export function ReplaceStep({ title, stagedBackup, onFailed }) {
     return <ProgressScreen title={title} stage={REPLACEMENT_STAGE} />;
   }
   return (
-    <Screen title={title} footer={<Button label="Restore this backup" onPress={restore.run} />}>
+    <Screen
+      title={title}
+      isScrollable={false}
+      footer={<Button label="Restore this backup" onPress={restore.run} />}
+    >
       <BackupContents summary={stagedBackup.summary}>
         {stagedBackup.hasNewerRecords && (
           <MessageBox
