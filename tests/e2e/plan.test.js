@@ -20,7 +20,7 @@ test('Log tonight without a plan logs the night once the trial starts', async ()
   await pressButton(page, 'Start free trial');
 
   await getButton(page, 'Undo').waitFor();
-  expect(await getVisibleText(page, /^1 night/).isVisible()).toBe(true);
+  await getVisibleText(page, /^1 night/).waitFor();
 });
 
 test('a call that was being typed when the plan ended is saved after renewing', async () => {
