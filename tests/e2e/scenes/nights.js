@@ -42,6 +42,8 @@ export const SCENES = [
       await pressButton(page, 'Save');
       await captureScreen('nights-missed');
       await openTabs(page, 'Case', 'Timeline');
+      // axe-core skips the clipped half of a row, and then reports that its label does not match.
+      await getButton(page, /days left$/).evaluate((row) => row.scrollIntoView({ block: 'end' }));
       await captureScreen('timeline');
       await restartOn(page, '2027-01-25T10:00:00Z');
       await captureScreen('home-planned-nights');
