@@ -1,6 +1,7 @@
 import { documentFileRepository } from '../../src/database/repositories/documentFileRepository.js';
 import { documentRepository } from '../../src/database/repositories/documentRepository.js';
 import { addDaysToDay, formatLongDay } from '../../src/domain/dates.js';
+import { calculateDeadline } from '../../src/domain/deadlines.js';
 import { getCaseFilePath } from '../../src/domain/storagePaths.js';
 import { createDemoRecord } from './createDemoRecord.js';
 import { createTextPdf } from './createTextPdf.js';
@@ -22,7 +23,7 @@ function getDecisionFields(index, documentDate) {
   const openStage = {
     decisionStage: 'received',
     deadlineType: 'reconsideration',
-    deadlineDate: addDaysToDay(documentDate, 30),
+    deadlineDate: calculateDeadline('reconsideration', documentDate),
   };
   return {
     decisionType: 'annualReview',

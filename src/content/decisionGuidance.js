@@ -1,4 +1,4 @@
-/** What each deadline is for. Sources: the child maintenance rules cited in domain/deadlines.js. */
+/** What each deadline is for. Late requests: SI 2012/2677, regulation 15; SI 2008/2685, rule 22. */
 export const DEADLINE_GUIDANCE = {
   reconsideration: {
     rule: '30 days from the date on the letter',

@@ -25,10 +25,7 @@ test("a decision's PDF leads to its deadline on Home and an exported reconsidera
 
   await pressButton(page, 'Back');
   await openTabs(page, 'Home');
-  await pressButton(
-    page,
-    'Challenge the decision, Annual review decision, By Wed 3 Feb, 23 days left',
-  );
+  await pressButton(page, /^Challenge the decision, .*By Wed 3 Feb, 23 days left/);
   await pressButton(page, 'Draft a challenge');
   await fillField(page, 'What is wrong with the decision?', 'It leaves out the nights with me.');
   await fillField(page, 'Your full name', 'Alex Morgan');

@@ -62,7 +62,7 @@ async function fillDecision(letterDate) {
 async function openDecision(overrides) {
   await addDocument(fixture, { ...DECISION_FIELDS, ...overrides });
   await openDocuments();
-  await pressButton(/^Annual review decision, Decision/);
+  await pressButton(/^Annual review decision, .*Decision$/);
 }
 
 async function expectText(text) {
@@ -145,7 +145,7 @@ describe('adding files', () => {
     await fillField('Password', 'secret');
     await pressButton('Open PDF');
 
-    expect(await screen.findByRole('button', { name: 'Page 1, PDF' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'PDF, Page 1' })).toBeOnTheScreen();
   });
 
   test('closing the password prompt deletes the file', async () => {
@@ -252,18 +252,18 @@ describe('saved documents', () => {
     await openEvidence();
 
     await pressButton('Edit document');
-    await pressButton('Page 2, PDF');
+    await pressButton('PDF, Page 2');
     await pressButton('Move earlier');
     await pressButton('Close');
     await pressButton('Save');
 
     await screen.findByRole('button', { name: 'Edit document' });
-    expect(await screen.findByRole('button', { name: 'Page 1, PDF' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'PDF, Page 1' })).toBeOnTheScreen();
   });
 
   test('the viewer leaves no temporary copy of a photo', async () => {
     await openEvidence();
-    await pressButton('Page 1, photo');
+    await pressButton('Photo, Page 1');
     await screen.findByRole('document', { name: 'Page 1 of 2' });
 
     await pressButton('Next');

@@ -51,17 +51,17 @@ export const SCENES = [
       await captureScreen('documents-camera');
       await pressButton(page, 'Done');
       await fillDecision(page, { letterDate: '2027-01-04' });
-      await scrollTo(getButton(page, 'Page 1, photo'));
+      await scrollTo(getButton(page, 'Photo, Page 1'));
       await captureScreen('document-editor');
       await scrollTo(getControl(page, 'textbox', 'Title'));
       await captureScreen('document-editor-deadline');
-      await pressButton(page, 'Page 2, photo');
+      await pressButton(page, 'Photo, Page 2');
       await captureScreen('document-page-actions');
       await pressButton(page, 'Close');
       await pressButton(page, 'Save');
       await getButton(page, /^Next reminder/).waitFor();
       await captureScreen('document-decision');
-      await pressButton(page, 'Page 1, photo');
+      await pressButton(page, 'Photo, Page 1');
       await waitForPdfPage(page);
       await captureScreen('document-viewer');
     },

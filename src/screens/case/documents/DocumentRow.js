@@ -35,7 +35,7 @@ export function DocumentRow({ document }) {
   const photo = document.files.find(isPhoto);
   const subtitle = `${formatShortDay(document.documentDate)} · ${describeFiles(document.files)}`;
   const badge = getBadge(document, today);
-  const labelParts = [document.title, DOCUMENT_KIND_LABELS[document.kind], subtitle, badge?.label];
+  const labelParts = [document.title, subtitle, badge?.label, DOCUMENT_KIND_LABELS[document.kind]];
   return (
     <ListRow
       icon={KIND_ICONS[document.kind]}

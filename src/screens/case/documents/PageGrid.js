@@ -45,7 +45,7 @@ export function PageGrid({ files, onSelect, onAdd }) {
           <Tile
             key={file.filePath}
             caption={caption}
-            label={`${caption}, ${isPhoto(file) ? 'photo' : 'PDF'}`}
+            label={`${isPhoto(file) ? 'Photo' : 'PDF'}, ${caption}`}
             onPress={() => onSelect(index)}
           >
             <FilePreview file={file} />
