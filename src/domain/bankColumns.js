@@ -56,12 +56,23 @@ export function findLabelledColumns(cells) {
   return columns.date >= 0 && columns.descriptions.length > 0 && hasAmount ? columns : null;
 }
 
-/** Returns HSBC's column indexes when `cells` are a date, a description and an amount. */
-export function findUnlabelledColumns(cells) {
-  const isTransaction =
-    countCells(cells) === UNLABELLED_COLUMNS.columnCount &&
+function isUnlabelledTransaction(cells) {
+  return (
     parseStatementDate(cells[0]) !== null &&
-    /[a-z]/i.test(cells[1]) &&
-    parseStatementAmount(cells[2]) !== null;
-  return isTransaction ? UNLABELLED_COLUMNS : null;
+    /\p{L}/u.test(cells[1] ?? '') &&
+    parseStatementAmount(cells[2] ?? '') !== null
+  );
+}
+
+/** Under unknown headings, or beside a fourth column, the third could be a balance or a debit. */
+function contradictsUnlabelledLayout(cells) {
+  const cellCount = countCells(cells);
+  const { columnCount } = UNLABELLED_COLUMNS;
+  return cellCount > columnCount || (cellCount === columnCount && !/\d/.test(cells.join('')));
+}
+
+/** Returns HSBC's column indexes when `rows` are dates, descriptions and amounts, or else null. */
+export function findUnlabelledColumns(rows) {
+  const isMatch = rows.some(isUnlabelledTransaction) && !rows.some(contradictsUnlabelledLayout);
+  return isMatch ? UNLABELLED_COLUMNS : null;
 }

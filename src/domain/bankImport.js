@@ -1,6 +1,7 @@
 import { compareByDate, isPastDue, summarizeArrears, summarizePayments } from './arrears.js';
 import { allocateBankRows, findRecordedTransfers, MAX_EARLY_DAY_COUNT } from './bankMatching.js';
 import { addDaysToDay, addMonthsToDay, countDaysBetween } from './dates.js';
+import { sumPence } from './money.js';
 import { addPayments, markPaymentsPaid } from './paymentEdits.js';
 
 /** The new past amounts due about which a statement from `firstDay` to `lastDay` says nothing. */
@@ -126,6 +127,7 @@ export function planBankImport(storedRecords, request, scope) {
     records,
     lines,
     totals: summarizeArrears(summarizePayments(records, scope.today)),
+    addedCreditPence: sumPence([...partsByRow.values()].flat(), 'creditPence'),
     importedCount: lines.length - unmatchedCount,
     unmatchedCount,
     uncoveredCount: uncoveredIds.size,

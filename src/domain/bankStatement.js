@@ -73,10 +73,8 @@ function findLayout(text) {
     }
   }
   for (const { delimiter, rows } of samples) {
-    const columns = rows.map(findUnlabelledColumns).find(Boolean);
-    // Headings that are not known here could put money in and out in either column.
-    const hasWiderRow = rows.some((cells) => countCells(cells) > columns?.columnCount);
-    if (columns && !hasWiderRow) {
+    const columns = findUnlabelledColumns(rows);
+    if (columns) {
       return { delimiter, columns, headingIndex: -1 };
     }
   }

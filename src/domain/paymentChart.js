@@ -9,7 +9,7 @@ export function getChartStartDay(lastDay) {
   return addMonthsToDay(`${lastDay.slice(0, 7)}-01`, 1 - MONTH_COUNT);
 }
 
-/** Sums regular payments by the month they were due. Fractions are of the tallest bar. */
+/** Sums regular payments by the month they were due. Fractions are of the most due in a month. */
 export function buildPaymentChart(summaries, startDay) {
   const regularSummaries = summaries.filter(({ kind }) => kind === 'regular');
   const summariesByMonth = groupBy(regularSummaries, ({ dueDate }) => dueDate.slice(0, 7));
@@ -22,15 +22,12 @@ export function buildPaymentChart(summaries, startDay) {
       paidPence: sumPence(monthSummaries, 'amountReceivedPence'),
     };
   });
-  const maxPence = Math.max(
-    1,
-    ...months.flatMap(({ duePence, paidPence }) => [duePence, paidPence]),
-  );
+  const maxPence = Math.max(1, ...months.map(({ duePence }) => duePence));
   return {
     months: months.map((month) => ({
       ...month,
       dueFraction: month.duePence / maxPence,
-      paidFraction: month.paidPence / maxPence,
+      paidFraction: Math.min(1, month.paidPence / maxPence),
     })),
     duePence: sumPence(months, 'duePence'),
     paidPence: sumPence(months, 'paidPence'),

@@ -22,6 +22,7 @@ export function createPaymentFormValues({ payment, receipts, today }) {
     entrySource: receipt.entrySource,
     lumpSumPence: receipt.lumpSumPence,
   }));
+  const needsBlankReceipt = kind === 'regular' && receipts.length === 0;
   return {
     paymentId: id ?? null,
     kind,
@@ -29,7 +30,7 @@ export function createPaymentFormValues({ payment, receipts, today }) {
     amountDue: amountDuePence === undefined ? '' : formatAmountText(amountDuePence),
     method,
     note: note ?? '',
-    receipts: receiptValues.length > 0 ? receiptValues : [createBlankReceipt(id ? today : null)],
+    receipts: needsBlankReceipt ? [createBlankReceipt(id ? today : null)] : receiptValues,
   };
 }
 

@@ -110,6 +110,11 @@ test.each([
     '01/03/2026,A,400,\n02/03/2026,B,,20',
     { code: 'bankColumnsNotFound' },
   ],
+  [
+    'a balance in place of an amount',
+    'Date,Description,Balance\n01/03/2026,A,400',
+    { code: 'bankColumnsNotFound' },
+  ],
   ['headings alone', HEADINGS, { code: 'bankFileNoTransactions' }],
   [
     'month-first dates',

@@ -121,7 +121,7 @@ test('several payments can be marked as received together', async () => {
   await openPayments();
 
   await pressButton('Select');
-  await pressButton('Select all 2');
+  await pressButton('Select all shown');
   await pressButton('Mark as received');
   await pressButton('Record £800.00');
 

@@ -175,6 +175,13 @@ describe('money that is already recorded', () => {
     expect((await listPayments(fixture))[1]).toMatchObject({ creditPence: 0, daysLate: 18 });
   });
 
+  test('a lump sum that was entered as separate receipts is reported as a credit', async () => {
+    await addPayment(fixture, '2026-12-01', '400', [['2027-01-07', '400']]);
+    await addPayment(fixture, '2027-01-01', '400', [['2027-01-07', '400']]);
+
+    expect((await previewLines(['07/01/2027,A EXAMPLE,800'])).addedCreditPence).toBe(80_000);
+  });
+
   test("next week's transfer is not mistaken for last week's receipt", async () => {
     await addPayment(fixture, '2026-12-01', '100', [['2026-12-01', '100']]);
     await addPayment(fixture, '2026-12-08', '100');

@@ -14,6 +14,7 @@ export function MethodField({ form }) {
       name="method"
       component={ChipField}
       label="Method"
+      hint="Choose Collect and Pay if the money goes through the service."
       options={METHOD_OPTIONS}
     />
   );

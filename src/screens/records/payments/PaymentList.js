@@ -139,7 +139,6 @@ export function PaymentList({ overview, createOpener, onFilterChange, onEndReach
       {isSelecting ? (
         <SelectionBar
           payments={payments.filter(({ id }) => selectedIds.includes(id))}
-          shownCount={payments.length}
           onSelectAll={() => setSelectedIds(payments.map(({ id }) => id))}
           onClose={() => setSelectedIds(null)}
         />

@@ -13,7 +13,7 @@ import { MarkPaidSheet } from './MarkPaidSheet.js';
 import { useDeletePayments } from './useDeletePayments.js';
 
 /** The actions on the ticked `payments`. */
-export function SelectionBar({ payments, shownCount, onSelectAll, onClose }) {
+export function SelectionBar({ payments, onSelectAll, onClose }) {
   const styles = useStyles();
   const { role } = useCase();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -32,12 +32,7 @@ export function SelectionBar({ payments, shownCount, onSelectAll, onClose }) {
         >
           {`${payments.length} selected`}
         </AppText>
-        <Button
-          label={`Select all ${shownCount}`}
-          variant="plain"
-          isCompact
-          onPress={onSelectAll}
-        />
+        <Button label="Select all shown" variant="plain" isCompact onPress={onSelectAll} />
       </View>
       <View style={styles.row}>
         <IconButton

@@ -31,7 +31,7 @@ const OMITTED_OPTION = {
 
 function PreviewHeader({ preview, uncoveredStatus, onUncoveredStatusChange }) {
   const { role } = useCase();
-  const { totals, uncoveredCount, unmatchedCount, afterScheduleCount } = preview;
+  const { totals, uncoveredCount, unmatchedCount, afterScheduleCount, addedCreditPence } = preview;
   const creditText = describeCredit(totals);
   return (
     <>
@@ -56,6 +56,12 @@ function PreviewHeader({ preview, uncoveredStatus, onUncoveredStatusChange }) {
           tone="warning"
           title={`${formatCount(unmatchedCount, 'transaction')} won't be saved`}
           message="Nothing was due by then. Add the earlier payments with Schedule, then import this file again."
+        />
+      )}
+      {addedCreditPence > 0 && (
+        <MessageBox
+          title={`${formatPence(addedCreditPence)} is more than was due`}
+          message="It will be saved as a credit. If it isn't maintenance, or you already entered it in different amounts, go back and untick it."
         />
       )}
       {afterScheduleCount > 0 && (
@@ -127,6 +133,7 @@ export function PreviewStep({ selection, onBack, onSaved }) {
       <QueryBoundary query={query}>
         {(preview) => (
           <CardList
+            tabIndex={0}
             items={preview.lines}
             keyExtractor={({ importKey }) => importKey}
             renderItem={renderLine}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { CardList } from '../../../../components/cards/CardList.js';
 import { AppText } from '../../../../components/common/AppText.js';
 import { Button } from '../../../../components/common/Button.js';
+import { Icon } from '../../../../components/common/Icon.js';
 import { IconButton } from '../../../../components/common/IconButton.js';
 import { MessageBox } from '../../../../components/common/MessageBox.js';
 import { StepHeader } from '../../../../components/common/StepHeader.js';
@@ -41,6 +42,7 @@ function TransactionRow({ row, isSelected, onToggleRows }) {
   return (
     <SelectableRow
       role="checkbox"
+      leading={<Icon name="return-down-forward" color="textSecondary" size={18} />}
       title={formatShortDay(row.date)}
       subtitle={row.isImported ? 'Already imported' : row.reference}
       subtitleLineCount={2}
