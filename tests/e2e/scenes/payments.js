@@ -50,6 +50,7 @@ export const SCENES = [
       await captureScreen('payments-credit-question');
       await pressButton(page, 'Keep as a credit');
       await getButton(page, 'Put the credit towards arrears').waitFor();
+      await getButton(page, /^1 Dec 2026/).scrollIntoViewIfNeeded();
       await captureScreen('payments-credit');
     },
   },

@@ -23,13 +23,8 @@ export function SelectionBar({ payments, onSelectAll, onClose }) {
 
   return (
     <View style={styles.bar}>
-      <View style={styles.row}>
-        <AppText
-          variant="strong"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.4}
-          style={styles.fill}
-        >
+      <View style={[styles.row, styles.countRow]}>
+        <AppText variant="strong" aria-live="polite" maxFontSizeMultiplier={1.4}>
           {`${payments.length} selected`}
         </AppText>
         <Button label="Select all shown" variant="plain" isCompact onPress={onSelectAll} />
@@ -71,5 +66,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  countRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   fill: { flex: 1 },
 }));
