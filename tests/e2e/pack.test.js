@@ -39,8 +39,8 @@ test('acceptance check 8: a pack of 3 items has a cover, the statement, an index
     'Payments and arrears',
     'Calls to the service',
   ]);
-  expect(rows.map(({ pageNumber }) => pageTexts[pageNumber - 1].trim().split('\n')[1])).toEqual(
-    rows.map(({ title }) => expect.stringContaining(title)),
+  expect(rows.map(({ pageNumber }) => pageTexts[pageNumber - 1])).toEqual(
+    rows.map(({ reference, title }) => expect.stringMatching(`^\\s*Item ${reference}\\s+${title}`)),
   );
 });
 

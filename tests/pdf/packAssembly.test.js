@@ -181,6 +181,20 @@ test('an annotation that a crop hides stays out of the pack', async () => {
   expect(pdf.getPage(FIRST_ITEM_INDEX).node.Annots().size()).toBe(0);
 });
 
+test('a highlight is kept even when its Rect is empty', async () => {
+  const bytes = await createEditedPdf((page) => {
+    const { context } = page.doc;
+    const QuadPoints = [54, 790, 120, 790, 54, 775, 120, 775];
+    page.node.addAnnot(
+      context.register(context.obj({ Subtype: 'Highlight', Rect: [0, 0, 0, 0], QuadPoints })),
+    );
+  });
+
+  const { pdf } = await buildWithAttachment(bytes);
+
+  expect(pdf.getPage(FIRST_ITEM_INDEX).node.Annots().size()).toBe(1);
+});
+
 test('a wide photo fits inside the margins of an A4 page', async () => {
   const create = { width: 1046, height: 200, channels: 3, background: 'gray' };
   const bytes = new Uint8Array(await sharp({ create }).jpeg().toBuffer());

@@ -11,7 +11,7 @@ import { markup } from '../html.js';
 import { renderDetail, renderFacts, renderHeading, renderTypedText } from './sharedMarkup.js';
 
 function renderFigure(figure, detail) {
-  return markup`<div class="figure"><strong>${figure}</strong>${renderDetail(detail)}</div>`;
+  return markup`<div class="figure unbroken"><strong>${figure}</strong>${renderDetail(detail)}</div>`;
 }
 
 function describeBand({ numerator, label }) {

@@ -11,7 +11,7 @@ h2 { margin: 16pt 0 5pt; font-size: 12pt; break-after: avoid; page-break-after: 
 .eyebrow { font-weight: bold; letter-spacing: 0.4pt; }
 .remark { margin: 6pt 0 0; }
 .typed { white-space: pre-wrap; overflow-wrap: anywhere; word-break: break-word; }
-.unbroken, tr { break-inside: avoid; page-break-inside: avoid; }
+.unbroken, tr, .data tbody { break-inside: avoid; page-break-inside: avoid; }
 
 table { width: 100%; border-collapse: collapse; }
 .data { font-size: 9.5pt; line-height: 1.3; }
@@ -19,7 +19,8 @@ table { width: 100%; border-collapse: collapse; }
 .data th, .data td, .facts th, .facts td { padding: 4pt 8pt 4pt 0; text-align: left; vertical-align: top; }
 .data th:last-child, .data td:last-child, .facts td:last-child { padding-right: 0; }
 .data th { border-bottom: 0.75pt solid ${text}; font-size: 9pt; vertical-align: bottom; }
-.data td, .facts th, .facts td { border-bottom: 0.5pt solid ${rule}; }
+.data tr + tr td { padding-top: 0; }
+.data tr:last-child td, .facts th, .facts td { border-bottom: 0.5pt solid ${rule}; }
 .data .number, .amounts td { text-align: right; }
 .data td.number, .data td.date, .amounts td { white-space: nowrap; }
 .data .timing { width: 17%; padding-left: 8pt; font-size: 9pt; }

@@ -5,7 +5,6 @@ import { PAYMENT_METHOD_LABELS } from '../../domain/paymentLabels.js';
 import { formatCount } from '../../domain/text.js';
 import { markup } from '../html.js';
 import {
-  renderDetail,
   renderFacts,
   renderItemHeading,
   renderRemark,
@@ -34,8 +33,8 @@ function formatOptionalPence(pence) {
   return pence !== 0 && formatPence(pence);
 }
 
-function renderTypedDetail(label, text) {
-  return renderDetail(text && markup`${label}: ${renderTypedText(text)}`);
+function renderLabeledText(label, text) {
+  return text && markup`${label}: ${renderTypedText(text)}`;
 }
 
 function renderTotals(schedule, rangeFrom) {
@@ -68,37 +67,50 @@ function renderTotals(schedule, rangeFrom) {
     ${renderRemark('A positive balance is owed by the paying parent, and a negative balance is credit. The balance and the arrears include anything owed from before the period.')}`;
 }
 
-function listDueCells(payment) {
-  const entry = [
-    payment.kind === 'openingBalance' ? 'Already owed' : 'Amount due',
-    renderDetail(payment.arrearsPence > 0 && `${formatPence(payment.arrearsPence)} still short`),
-    renderTypedDetail('Note', payment.note),
-  ];
-  return [entry, formatPence(payment.amountDuePence), null, payment.daysLate || null];
+function createDueRow({ date, balancePence }, payment) {
+  return {
+    cells: [
+      formatShortDay(date),
+      payment.kind === 'openingBalance' ? 'Already owed' : 'Amount due',
+      formatPence(payment.amountDuePence),
+      null,
+      payment.daysLate || null,
+      formatPence(balancePence),
+      describeEntryTiming(payment, date),
+    ],
+    details: [
+      payment.arrearsPence > 0 && `${formatPence(payment.arrearsPence)} of this is still unpaid`,
+      renderLabeledText('Note', payment.note),
+    ],
+  };
 }
 
-function listReceiptCells({ paidPence, paymentIds, reference }) {
-  const entry = [
-    'Payment made',
-    renderDetail(paymentIds.length > 1 && `Put towards ${paymentIds.length} amounts due`),
-    renderTypedDetail('Reference', reference),
-  ];
-  return [entry, null, formatPence(paidPence), null];
+function createReceiptRow(line) {
+  const { date, paidPence, balancePence, paymentIds, reference } = line;
+  return {
+    cells: [
+      formatShortDay(date),
+      'Payment made',
+      null,
+      formatPence(paidPence),
+      null,
+      formatPence(balancePence),
+      describeEntryTiming(line, date),
+    ],
+    details: [
+      paymentIds.length > 1 && `A lump sum, put towards ${paymentIds.length} amounts due`,
+      renderLabeledText('Reference', reference),
+    ],
+  };
 }
 
 function renderLedger(schedule, rangeFrom) {
   const paymentsById = new Map(schedule.payments.map((payment) => [payment.id, payment]));
-  const lineRows = schedule.ledger.map((line) => {
-    const payment = line.type === 'receipt' ? null : paymentsById.get(line.id);
-    return {
-      cells: [
-        formatShortDay(line.date),
-        ...(payment ? listDueCells(payment) : listReceiptCells(line)),
-        formatPence(line.balancePence),
-        describeEntryTiming(payment ?? line, line.date),
-      ],
-    };
-  });
+  const lineRows = schedule.ledger.map((line) =>
+    line.type === 'receipt'
+      ? createReceiptRow(line)
+      : createDueRow(line, paymentsById.get(line.id)),
+  );
   const createBalanceRow = (day, label, balancePence, totals = [null, null]) => ({
     cells: [formatShortDay(day), label, ...totals, null, formatPence(balancePence), null],
     isEmphasized: true,
@@ -131,13 +143,11 @@ function renderReceipts(receipts) {
   const rows = receipts.map((receipt) => ({
     cells: [
       formatShortDay(receipt.date),
-      [
-        receipt.transferId ? 'Part of a lump sum' : 'Payment made',
-        renderTypedDetail('Reference', receipt.reference),
-      ],
+      receipt.transferId ? 'Part of a lump sum' : 'Payment made',
       formatPence(receipt.amountPence),
       describeEntryTiming(receipt, receipt.date),
     ],
+    details: [renderLabeledText('Reference', receipt.reference)],
   }));
   return markup`<h2>Money paid</h2>${renderTable(columns, rows)}`;
 }

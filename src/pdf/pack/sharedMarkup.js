@@ -26,19 +26,24 @@ export function renderItemHeading({ reference, title, dateText }) {
   return renderHeading({ eyebrow: `Item ${reference}`, title, subtitle: dateText });
 }
 
+function renderRow(columns, { cells, details = [], isEmphasized }) {
+  const renderCell = (cell, index) => markup`<td class="${columns[index].className}">${cell}</td>`;
+  const presentDetails = details.filter(Boolean);
+  const detailRow =
+    presentDetails.length > 0 &&
+    markup`<tr><td></td><td colspan="${columns.length - 1}">${presentDetails.map(renderDetail)}</td></tr>`;
+  return markup`<tbody class="${isEmphasized && 'emphasis'}"><tr>${cells.map(renderCell)}</tr>${detailRow}</tbody>`;
+}
+
 /**
- * `columns` are `{ heading, className }`, and `rows` are `{ cells, isEmphasized }`. The heading row
- * is a `thead`, which repeats on each page.
+ * `columns` are `{ heading, className }`, and `rows` are `{ cells, details, isEmphasized }`. A
+ * row's `details` run under its cells. The heading row is a `thead`, which repeats on each page.
  */
 export function renderTable(columns, rows) {
   const headings = columns.map(
     ({ heading, className }) => markup`<th class="${className}">${heading}</th>`,
   );
-  const renderRow = ({ cells, isEmphasized }) =>
-    markup`<tr class="${isEmphasized && 'emphasis'}">${cells.map(
-      (cell, index) => markup`<td class="${columns[index].className}">${cell}</td>`,
-    )}</tr>`;
-  return markup`<table class="data"><thead><tr>${headings}</tr></thead><tbody>${rows.map(renderRow)}</tbody></table>`;
+  return markup`<table class="data"><thead><tr>${headings}</tr></thead>${rows.map((row) => renderRow(columns, row))}</table>`;
 }
 
 /** Lists `{ label, value, isEmphasized }`, leaving out a null, undefined or false `value`. */

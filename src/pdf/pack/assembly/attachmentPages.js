@@ -16,6 +16,8 @@ import { copyCleanPages, loadSourcePdf } from './copyCleanPages.js';
 const INSETS = { horizontal: 18, vertical: 36 };
 const PHOTO_INSETS = { horizontal: 36, vertical: 44 };
 
+const FIXED_ICON_FLAGS = AnnotationFlags.NoZoom | AnnotationFlags.NoRotate;
+
 function getVisibleRange(boxes, startKey, sizeKey) {
   const ranges = boxes.map((box) => [box[startKey], box[startKey] + box[sizeKey]]);
   const start = Math.max(...ranges.map((range) => Math.min(...range)));
@@ -35,26 +37,35 @@ function getVisibleBox(page) {
 }
 
 function isOutsideBox(annotation, { x, y, width, height }) {
-  const [x1, y1, x2, y2] =
-    annotation.context.getLiteral(annotation.lookup(PDFName.of('Rect'))) ?? [];
+  // A highlight is drawn at its QuadPoints, whatever its Rect says.
+  const points =
+    annotation.lookup(PDFName.of('QuadPoints')) ?? annotation.lookup(PDFName.of('Rect'));
+  const coordinates = annotation.context.getLiteral(points) ?? [];
+  const xValues = coordinates.filter((value, index) => index % 2 === 0);
+  const yValues = coordinates.filter((value, index) => index % 2 === 1);
   return (
-    Math.max(x1, x2) <= x ||
-    Math.min(x1, x2) >= x + width ||
-    Math.max(y1, y2) <= y ||
-    Math.min(y1, y2) >= y + height
+    Math.max(...xValues) <= x ||
+    Math.min(...xValues) >= x + width ||
+    Math.max(...yValues) <= y ||
+    Math.min(...yValues) >= y + height
   );
 }
 
-/** Keeps annotations out of the new margins: a crop hid some, and icons ignore scale and rotation. */
+/** A sticky note's icon ignores the page's scale and rotation, and can then cover the footer. */
+function convertNoteToStamp(annotation) {
+  const subtypeKey = PDFName.of('Subtype');
+  if (annotation.lookup(subtypeKey) === PDFName.of('Text') && annotation.has(PDFName.of('AP'))) {
+    annotation.set(subtypeKey, PDFName.of('Stamp'));
+    const flags = annotation.lookup(PDFName.of('F'))?.asNumber() ?? 0;
+    annotation.set(PDFName.of('F'), annotation.context.obj(flags & ~FIXED_ICON_FLAGS));
+  }
+}
+
+/** Keeps annotations out of the new margins, which would show those that a crop had hidden. */
 function confineAnnotations({ node, doc: { context } }, box) {
-  const flagsKey = PDFName.of('F');
   for (const ref of node.Annots().asArray()) {
     const annotation = context.lookup(ref);
-    const flags = annotation.lookup(flagsKey)?.asNumber() ?? 0;
-    annotation.set(
-      flagsKey,
-      context.obj(flags & ~(AnnotationFlags.NoZoom | AnnotationFlags.NoRotate)),
-    );
+    convertNoteToStamp(annotation);
     if (isOutsideBox(annotation, box)) {
       node.removeAnnot(ref);
     }

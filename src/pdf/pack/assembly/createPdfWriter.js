@@ -9,21 +9,43 @@ import {
 
 const OBJECTS_PER_WRITE = 200;
 
-/** `parts` are ASCII strings, or pdf-lib objects that serialise themselves. */
+// A "part" is an ASCII string, a Uint8Array, or a pdf-lib object that serialises itself.
+
+function getByteCount(part) {
+  return part.sizeInBytes?.() ?? part.length;
+}
+
+function sumByteCounts(parts) {
+  return parts.reduce((total, part) => total + getByteCount(part), 0);
+}
+
+function copyPart(part, bytes, offset) {
+  if (typeof part === 'string') {
+    return copyStringIntoBuffer(part, bytes, offset);
+  }
+  if (part.copyBytesInto) {
+    return part.copyBytesInto(bytes, offset);
+  }
+  bytes.set(part, offset);
+  return part.length;
+}
+
 function serializeParts(parts) {
-  const bytes = new Uint8Array(parts.reduce((total, part) => total + getByteCount(part), 0));
+  const bytes = new Uint8Array(sumByteCounts(parts));
   let offset = 0;
   for (const part of parts) {
-    offset +=
-      typeof part === 'string'
-        ? copyStringIntoBuffer(part, bytes, offset)
-        : part.copyBytesInto(bytes, offset);
+    offset += copyPart(part, bytes, offset);
   }
   return bytes;
 }
 
-function getByteCount(part) {
-  return typeof part === 'string' ? part.length : part.sizeInBytes();
+/** pdf-lib copies a stream one byte at a time, which without a JIT would dominate the build. */
+function listObjectParts(object) {
+  if (!(object instanceof PDFRawStream)) {
+    return [object];
+  }
+  object.updateDict();
+  return [object.dict, '\nstream\n', object.getContents(), '\nendstream'];
 }
 
 /**
@@ -46,9 +68,9 @@ export async function createPdfWriter(pdf, fileWriter, yieldToUi) {
   async function writeObjects(indirectObjects) {
     let offset = fileSize;
     const parts = indirectObjects.flatMap(([ref, object]) => {
-      const objectParts = [`${ref.objectNumber} 0 obj\n`, object, '\nendobj\n'];
+      const objectParts = [`${ref.objectNumber} 0 obj\n`, ...listObjectParts(object), '\nendobj\n'];
       offsetsByObjectNumber.set(ref.objectNumber, offset);
-      offset += objectParts.reduce((total, part) => total + getByteCount(part), 0);
+      offset += sumByteCounts(objectParts);
       return objectParts;
     });
     await writeParts(parts);
