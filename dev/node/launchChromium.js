@@ -15,9 +15,9 @@ function findChromiumPath() {
   return executablePath;
 }
 
-export function launchChromium() {
+export function launchChromium(extraArguments = []) {
   return chromium.launch({
     executablePath: findChromiumPath(),
-    args: ['--disable-gpu', '--disable-quic'],
+    args: ['--disable-gpu', '--disable-quic', ...extraArguments],
   });
 }

@@ -7,7 +7,7 @@ export const NOTICE_POINTS = [
       'It is not part of the government or the Child Maintenance Service, and it sends them nothing.',
   },
   {
-    icon: 'scale',
+    icon: 'library',
     title: 'It does not give legal advice',
     subtitle:
       'The guides and letters are general information. For advice on your own case, see Support under Tools.',

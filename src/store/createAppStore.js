@@ -16,6 +16,8 @@ export const DEFAULT_SETTINGS = {
   showNotificationDetails: false,
   exactAlarmHintDismissed: false,
   lastBackupAt: null,
+  backupKeySavedAt: null,
+  backupPromptDismissedAt: null,
 };
 
 export function createAppStore(today) {

@@ -14,7 +14,13 @@ const MAX_IDLE_WAIT_MS = 3000;
  */
 export async function openPreview(
   browser,
-  { url = process.env.PREVIEW_URL, demoCase, planState, onPageCreated } = {},
+  {
+    url = process.env.PREVIEW_URL,
+    demoCase,
+    planState,
+    onPageCreated,
+    isProductionBundle = false,
+  } = {},
 ) {
   const context = await browser.newContext({
     viewport: PHONE_VIEWPORT,
@@ -25,6 +31,11 @@ export async function openPreview(
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(error));
   onPageCreated?.(page);
+  if (isProductionBundle) {
+    await page.route(/index\.bundle/, (route) =>
+      route.continue({ url: route.request().url().replace('dev=true', 'dev=false') }),
+    );
+  }
   await page.goto(`${url}/?now=${PREVIEW_START_TIME}`, { timeout: LOAD_TIMEOUT_MS });
   await getButton(page, 'Get started').waitFor({ timeout: LOAD_TIMEOUT_MS });
   if (demoCase) {
