@@ -102,7 +102,7 @@ test('a picked record joins the index', async () => {
   await pressButton('Done');
   await pressButton('Check the index');
 
-  expect(await screen.findByRole('button', { name: /^A1, School letter/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^School letter, .*, A1$/ })).toBeOnTheScreen();
 });
 
 test('moving an item changes its reference', async () => {
@@ -113,7 +113,7 @@ test('moving an item changes its reference', async () => {
   await pressButton('Move B1, Scan, up');
   await pressButton('Done');
 
-  expect(await screen.findByRole('button', { name: /^A1, Scan/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Scan, .*, A1$/ })).toBeOnTheScreen();
 });
 
 test("Android's back button returns to the previous step", async () => {
@@ -158,7 +158,9 @@ test('Cancel returns to the index', async () => {
   await pressButton('Make the PDF');
   await pressButton('Cancel');
 
-  expect(await screen.findByRole('button', { name: /^A, Calls to the service/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Calls to the service, .*, A$/ }),
+  ).toBeOnTheScreen();
 });
 
 test('after a failure the pack can be made without the item that caused it', async () => {

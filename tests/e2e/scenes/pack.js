@@ -27,7 +27,7 @@ async function visitBuilder(page, captureScreen) {
   await pressButton(page, 'Done');
   await pressButton(page, 'Check the index');
   await captureScreen('pack-index');
-  await pressButton(page, /^D1,/);
+  await pressButton(page, /, D1$/);
   await captureScreen('pack-index-sheet');
   await pressButton(page, 'Close');
   await pressButton(page, 'Reorder');

@@ -28,7 +28,7 @@ export function IndexRow({ entry, index, entryCount, isReordering, onMove, onPre
     return (
       <ListRow
         title={title}
-        subtitle={entry.itemRef.id ? `${reference} · ${entry.dateText}` : reference}
+        subtitle={entry.itemRef.id ? `Item ${reference} · ${entry.dateText}` : `Item ${reference}`}
         accessory={arrows}
       />
     );
@@ -39,7 +39,7 @@ export function IndexRow({ entry, index, entryCount, isReordering, onMove, onPre
       icon={getEntryIcon(entry)}
       title={title}
       subtitle={subtitle}
-      label={`${reference}, ${title}, ${subtitle}`}
+      label={`${title}, ${subtitle}, ${reference}`}
       trailing={
         <AppText variant="small" color="textSecondary">
           {reference}

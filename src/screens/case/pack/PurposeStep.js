@@ -65,7 +65,7 @@ export function PurposeStep({ draft, saveError, onChange }) {
               icon={purpose.icon}
               title={purpose.label}
               badge={canEdit ? { label: 'Change' } : null}
-              label={`Change the purpose, now ${purpose.label}`}
+              label={`${purpose.label}, Change the purpose`}
               onPress={canEdit ? () => setIsChoosingPurpose(true) : null}
             />
           </RowGroup>

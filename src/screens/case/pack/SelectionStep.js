@@ -17,14 +17,15 @@ import { ITEM_ICONS, RECORD_TYPE_LABELS } from './packLabels.js';
 import { PeriodFields } from './PeriodFields.js';
 import { RecordPicker } from './RecordPicker.js';
 
-function listScheduleOptions(counts) {
+function listScheduleOptions({ night, payment, call }) {
+  const describeRecords = (count, text) => (count > 0 ? text : 'None in this period');
   return [
+    { type: 'nights', subtitle: describeRecords(night, 'Calendars, totals and the band') },
     {
-      type: 'nights',
-      subtitle: counts.night > 0 ? 'Calendars, totals and the band' : 'None in this period',
+      type: 'payments',
+      subtitle: describeRecords(payment, `${formatCount(payment, 'payment')}, with the balance`),
     },
-    { type: 'payments', subtitle: `${formatCount(counts.payment, 'payment')}, with the balance` },
-    { type: 'calls', subtitle: `${formatCount(counts.call, 'call')}, in full` },
+    { type: 'calls', subtitle: describeRecords(call, `${formatCount(call, 'call')}, in full`) },
     { type: 'chronology', subtitle: 'What you chose, in date order' },
   ];
 }
