@@ -18,6 +18,8 @@ function findChromiumPath() {
 export function launchChromium(extraArguments = []) {
   return chromium.launch({
     executablePath: findChromiumPath(),
+    // Playwright's own handler would keep the dev server alive after SIGTERM.
+    handleSIGTERM: false,
     args: ['--disable-gpu', '--disable-quic', ...extraArguments],
   });
 }
