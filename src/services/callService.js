@@ -17,9 +17,8 @@ const DEFAULT_FOLLOW_UP_TIME = '10:00';
  * `followUpReminder` or null. `hasCalls` ignores the search.
  */
 export function getCallLog(context, caseId, searchText, limit) {
-  const words = searchText.split(/\s+/).filter(Boolean);
   return context.database.read(async (connection) => {
-    const calls = await callRepository.searchRecords(connection, caseId, words, limit);
+    const calls = await callRepository.searchRecords(connection, caseId, searchText, limit);
     const followUpIds = calls.filter((call) => call.followUp).map(({ id }) => id);
     const reminders = await reminderRepository.listGenerated(connection, caseId, followUpIds);
     const remindersByCallId = new Map(reminders.map((reminder) => [reminder.linkedId, reminder]));

@@ -44,7 +44,7 @@ export function getSpecialArguments(rows) {
   const linkedIds = getValues('reminders', 'linkedId');
   const linkedTypes = Object.keys(LINKED_TABLES);
   return {
-    callRepository: { searchRecords: [[['e'], LIMIT]] },
+    callRepository: { searchRecords: [['e', LIMIT]] },
     caseRepository: {
       getCase: [[]],
       countNightDates: [[]],

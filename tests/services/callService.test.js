@@ -79,6 +79,27 @@ describe('search', () => {
     expect(await searchSummaries('%')).toEqual(['A 20% fee']);
   });
 
+  test.each(['*', '?', '[', '_'])('treats the wildcard %s as text', async (wildcard) => {
+    await addTestCall(context, caseId, { summary: `Reference ${wildcard}` });
+
+    expect(await searchSummaries(wildcard)).toEqual([`Reference ${wildcard}`]);
+  });
+
+  test.each([
+    ['letter case outside A to Z', 'Олена', 'оЛЕНА'],
+    ['accents in the text', 'Siân Łukasz', 'sian lukasz'],
+    ['accents in the search', 'Emile', 'Émile'],
+    ['the style of an apostrophe', "O'Brien", 'o’brien'],
+  ])('ignores %s', async (_, summary, searchText) => {
+    await addTestCall(context, caseId, { summary });
+
+    expect(await searchSummaries(searchText)).toEqual([summary]);
+  });
+
+  test('accepts a word of 50,000 characters', async () => {
+    expect(await searchSummaries('a'.repeat(50_000))).toEqual([]);
+  });
+
   test("omits another case's calls", async () => {
     const otherCase = await addTestCase(context, { nickname: 'Other' });
 

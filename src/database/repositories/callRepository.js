@@ -1,4 +1,5 @@
 import { createCaseRepository } from '../createCaseRepository.js';
+import { createSearchCondition } from '../createSearchCondition.js';
 
 const baseRepository = createCaseRepository({
   tableName: 'calls',
@@ -12,23 +13,13 @@ const baseRepository = createCaseRepository({
   orderBy: 'at',
 });
 
-// instr has no wildcards, so a typed % or _ matches only itself.
-const CONTAINS_EVERY_WORD = `NOT EXISTS (
-  SELECT 1 FROM json_each(?)
-  WHERE instr(
-    lower(summary || ' ' || coalesce(staffName, '') || ' ' || coalesce(department, '')),
-    lower(value)
-  ) = 0
-)`;
-
 export const callRepository = {
   ...baseRepository,
 
-  /** Lists the calls that contain all `words`, latest first. */
-  searchRecords: (connection, caseId, words, limit) =>
+  /** Lists the calls that contain every word of `searchText`, latest first. */
+  searchRecords: (connection, caseId, searchText, limit) =>
     baseRepository.listRecords(connection, caseId, {
-      where: CONTAINS_EVERY_WORD,
-      parameters: [JSON.stringify(words)],
+      ...createSearchCondition(['summary', 'staffName', 'department'], searchText),
       order: 'at DESC',
       limit,
     }),
