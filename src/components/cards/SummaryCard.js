@@ -1,17 +1,25 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { Badge } from '../common/Badge.js';
 
+const MIN_CAPTION_WIDTH = 150;
+
 /** The filled violet card at the top of a screen. Text in `children` takes `color="onBrand"`. */
 export function SummaryCard({ caption, badgeLabel, figure, unit, children }) {
   const styles = useStyles();
+  const minCaptionWidth = MIN_CAPTION_WIDTH * useFontScale();
   return (
     <View style={styles.card}>
       <View style={styles.circle} />
       <View style={styles.captionRow}>
-        <AppText variant="caption" color="onBrand" style={styles.caption}>
+        <AppText
+          variant="caption"
+          color="onBrand"
+          style={[styles.caption, { flexBasis: minCaptionWidth }]}
+        >
           {caption}
         </AppText>
         {badgeLabel ? <Badge label={badgeLabel} tone="onBrand" /> : null}
@@ -45,6 +53,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.brandShade,
   },
   captionRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  unit: { letterSpacing: 0 },
+  caption: { flexGrow: 1, flexShrink: 1 },
+  unit: { letterSpacing: 0.3 },
 }));
