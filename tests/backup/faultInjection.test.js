@@ -26,6 +26,7 @@ beforeAll(async () => {
   await addDocument(source.context, otherCase.id, 'In the backup and on the phone');
   backupBytes = await createBackupBytes(source.context);
   await addDocument(source.context, source.caseId, 'Only on the phone');
+  await prepareStorage(source.context);
   pdfBytes = await createTextPdf(['Imported']);
 });
 
