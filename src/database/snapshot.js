@@ -4,8 +4,18 @@
 const DEVICE_TABLE_NAMES = ['settings'];
 const DEVICE_COLUMN_NAMES = ['notificationId'];
 
-// The tables whose rows a user would call records.
-const RECORD_TABLE_NAMES = ['nights', 'payments', 'receipts', 'calls', 'documents', 'letters'];
+// The tables whose rows a user would call records. Each has an index on `updatedAt`.
+const RECORD_TABLE_NAMES = [
+  'nights',
+  'nightNotes',
+  'payments',
+  'receipts',
+  'calls',
+  'reminders',
+  'documents',
+  'letters',
+  'packs',
+];
 
 const ROWS_PER_INSERT = 200;
 
@@ -104,15 +114,17 @@ export async function dryRunReplaceTables(connection, tables) {
 
 /**
  * Counts the records of all cases that changed after `timestamp`, or all of them when it is null.
- * With `rowLimit`, it reads only that many of the newest rows of each table.
+ * The count stops at `maxCount`.
  */
-export async function countChangedRecords(connection, timestamp, rowLimit = -1) {
-  const selects = RECORD_TABLE_NAMES.map(
-    (name) => `SELECT * FROM (SELECT updatedAt FROM ${name} ORDER BY rowid DESC LIMIT ?2)`,
-  );
+export async function countChangedRecords(connection, timestamp, maxCount) {
+  const selects = RECORD_TABLE_NAMES.map((name) => `SELECT 1 FROM ${name} WHERE updatedAt > ?1`);
   const { rowCount } = await connection.getFirst(
-    `SELECT COUNT(*) AS rowCount FROM (${selects.join(' UNION ALL ')}) WHERE updatedAt > ?1`,
-    [timestamp ?? '', rowLimit],
+    `SELECT COUNT(*) AS rowCount FROM (${selects.join(' UNION ALL ')} LIMIT ?2)`,
+    [timestamp ?? '', maxCount],
   );
   return rowCount;
+}
+
+export async function hasChangedRecords(connection, timestamp) {
+  return (await countChangedRecords(connection, timestamp, 1)) > 0;
 }

@@ -3,7 +3,12 @@ import { format } from 'date-fns/format';
 import { sumFileSizes, writeArchive } from '../backup/archive.js';
 import { toBackupError } from '../backup/errors.js';
 import { DATABASE_VERSION } from '../database/migrateDatabase.js';
-import { countChangedRecords, exportTables, listNamedFilePaths } from '../database/snapshot.js';
+import {
+  countChangedRecords,
+  exportTables,
+  hasChangedRecords,
+  listNamedFilePaths,
+} from '../database/snapshot.js';
 import { isBackupPromptDue, PROMPT_RECORD_COUNT } from '../domain/backupRules.js';
 import { getTemporaryPath } from '../domain/storagePaths.js';
 import { getPassphraseStatus } from './backupKeyService.js';
@@ -79,14 +84,14 @@ export function shareBackup(context, { path }) {
   });
 }
 
-/** Returns `{ lastBackupAt, hasChangedRecords, passphraseState }`. */
+/** Returns `{ lastBackupAt, isOutOfDate, passphraseState }`. */
 export async function getBackupStatus(context) {
   const { lastBackupAt } = context.store.getState().settings;
-  const changedRecordCount = await context.database.read((connection) =>
-    countChangedRecords(connection, lastBackupAt),
+  const isOutOfDate = await context.database.read((connection) =>
+    hasChangedRecords(connection, lastBackupAt),
   );
   const { state: passphraseState } = await getPassphraseStatus(context);
-  return { lastBackupAt, hasChangedRecords: changedRecordCount > 0, passphraseState };
+  return { lastBackupAt, isOutOfDate, passphraseState };
 }
 
 /** Reads a bounded number of rows, because Home calls it after every write. */

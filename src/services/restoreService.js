@@ -6,9 +6,9 @@ import { parseTables } from '../backup/manifest.js';
 import { summarizeBackup } from '../backup/summary.js';
 import { settingsRepository } from '../database/repositories/settingsRepository.js';
 import {
-  countChangedRecords,
   describeTables,
   dryRunReplaceTables,
+  hasChangedRecords,
   replaceTables,
 } from '../database/snapshot.js';
 import { existingPassphraseSchema } from '../domain/backupRules.js';
@@ -92,12 +92,12 @@ export async function stageBackup(context, pickedFile, input, options = {}) {
     const tables = parseTables(manifest, descriptions);
     const fileMoves = assignRestoredPaths(context, { manifest, tables, descriptions, directory });
     await verifyConstraints(context, tables);
-    const newerRecordCount = await context.database.read((connection) =>
-      countChangedRecords(connection, manifest.createdAt),
+    const hasNewerRecords = await context.database.read((connection) =>
+      hasChangedRecords(connection, manifest.createdAt),
     );
     throwIfAborted(options.signal);
     const summary = summarizeBackup(manifest, tables);
-    return { directory, tables, fileMoves, summary, hasNewerRecords: newerRecordCount > 0 };
+    return { directory, tables, fileMoves, summary, hasNewerRecords };
   } catch (error) {
     await discardPaths(context, [directory]);
     throw toBackupError(error, 'backupUnreadable');

@@ -7,6 +7,7 @@ import {
   shareBackup,
   shouldPromptForBackup,
 } from '../../src/services/backupService.js';
+import { updateCall } from '../../src/services/callService.js';
 import {
   addCall,
   createBackupBytes,
@@ -145,6 +146,22 @@ describe('the Home prompt', () => {
     context.clock.advanceTime(100 * DAY_MS);
 
     expect(await isPromptDue(context)).toBe(false);
+  });
+
+  test('counts an edit to the oldest of many records', async () => {
+    const { context, caseId } = await createContextWithCase();
+    const callId = await addCall(context, caseId);
+    for (let index = 0; index < 25; index += 1) {
+      await addCall(context, caseId);
+    }
+    await markBackupSaved(context, await makeBackup(context));
+    context.clock.advanceTime(DAY_MS);
+
+    const at = context.clock.now().toISOString();
+    await updateCall(context, caseId, callId, { at, summary: 'Corrected summary' });
+    context.clock.advanceTime(29 * DAY_MS);
+
+    expect(await isPromptDue(context)).toBe(true);
   });
 
   test('shows for one new record once the backup is 30 days old', async () => {

@@ -8,7 +8,7 @@ import { dismissBackupPrompt, shouldPromptForBackup } from '../../services/backu
 
 function describeRisk(lastBackupAt) {
   return lastBackupAt
-    ? `What you've added since ${formatShortDay(toDay(lastBackupAt))} is only on this phone.`
+    ? `What you've recorded since ${formatShortDay(toDay(lastBackupAt))} is only on this phone.`
     : 'Your records are only on this phone. A backup keeps them safe if it is lost or broken.';
 }
 

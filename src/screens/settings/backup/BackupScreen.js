@@ -14,13 +14,13 @@ import { getBackupStatus } from '../../../services/backupService.js';
 
 const TITLE = 'Backup and restore';
 
-function LastBackupCard({ lastBackupAt, hasChangedRecords }) {
+function LastBackupCard({ lastBackupAt, isOutOfDate }) {
   const today = useToday();
   return (
     <SummaryCard
       caption="Last backup"
       figure={formatBackupAge(lastBackupAt, today)}
-      badgeLabel={lastBackupAt && hasChangedRecords ? 'Out of date' : null}
+      badgeLabel={lastBackupAt && isOutOfDate ? 'Out of date' : null}
     >
       <AppText variant="caption" color="onBrand">
         {lastBackupAt ? formatTimestamp(lastBackupAt) : 'This phone holds your only copy.'}
