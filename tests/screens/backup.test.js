@@ -156,7 +156,7 @@ describe('making a backup', () => {
     await pressButton('Leave');
 
     expect(await screen.findByText('Never')).toBeOnTheScreen();
-    expect(listStoredFiles(context)).toEqual([]);
+    expect(listStoredFiles(context, 'temporary')).toEqual([]);
   });
 
   test('can be retried after the disk was full', async () => {
@@ -190,19 +190,6 @@ describe('restoring', () => {
     expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
     expect(await findRestoredHome()).toBeOnTheScreen();
     expect(await readAllData(context)).toEqual(await readAllData(source.context));
-  });
-
-  test('works at first run', async () => {
-    const context = await createTestContext({ planState: 'none' });
-    await renderApp(context);
-    await pressButton('Restore from a backup');
-    await pressButton('I understand and accept');
-
-    await chooseBackup(context);
-    await submitPassphrase(PASSPHRASE);
-    await pressButton('Restore this backup');
-
-    expect(await findRestoredHome()).toBeOnTheScreen();
   });
 
   test("continues after Android's picker sends the app to the background and it locks", async () => {
@@ -261,6 +248,52 @@ describe('restoring', () => {
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
+});
+
+describe('restoring at first run', () => {
+  async function openLockOffer() {
+    const context = await createTestContext({ planState: 'none' });
+    await renderApp(context);
+    await pressButton('Restore from a backup');
+    await pressButton('I understand and accept');
+    await chooseBackup(context);
+    await submitPassphrase(PASSPHRASE);
+    await pressButton('Restore this backup');
+    return context;
+  }
+
+  test('continues when the user declines the lock', async () => {
+    await openLockOffer();
+
+    await pressButton('Not now');
+
+    expect(await findRestoredHome()).toBeOnTheScreen();
+  });
+
+  test('protects the restored records when the user accepts the lock', async () => {
+    const context = await openLockOffer();
+
+    await pressButton('Turn on the lock');
+
+    await findRestoredHome();
+    expect(context.screenPrivacy.isProtected).toBe(true);
+  });
+
+  test("returns from the lock offer to the review on Android's back button", async () => {
+    const context = await openLockOffer();
+
+    act(() => context.backButton.pressButton());
+
+    expect(screen.getByRole('button', { name: 'Restore this backup' })).toBeOnTheScreen();
+  });
+});
+
+test('a visible passphrase uses the iOS keyboard without smart punctuation', async () => {
+  await openRestoreWithBackup();
+
+  await pressButton('Show passphrase');
+
+  expect(screen.getByLabelText('Passphrase')).toHaveProp('keyboardType', 'ascii-capable');
 });
 
 test('checking a backup shows its cases and changes nothing', async () => {

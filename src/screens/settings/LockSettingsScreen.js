@@ -40,7 +40,7 @@ export function LockSettingsScreen() {
       {isLockEnabled && (
         <RadioField
           label="Lock when I leave the app"
-          hint="Anything you were typing is kept. The app switcher never shows your records, and on Android screenshots are blocked."
+          hint="Anything you were typing is kept. The app switcher never shows your records. On Android, screenshots are blocked, and choosing or sharing a file counts as leaving."
           options={AUTO_LOCK_OPTIONS}
           value={autoLockSeconds}
           onChange={changeDelay.run}

@@ -33,11 +33,12 @@ export async function submitPassphrase(page, passphrase) {
 }
 
 /** From the welcome screen of a new install, restores the backup at `path` and waits for Home. */
-export async function restoreAtFirstRun(page, path, passphrase) {
+export async function restoreAtFirstRun(page, path, passphrase, { enablesLock = false } = {}) {
   await pressButton(page, 'Restore from a backup');
   await pressButton(page, 'I understand and accept');
   await chooseFiles(page, 'Choose a backup file', path);
   await submitPassphrase(page, passphrase);
   await pressButton(page, 'Restore this backup');
+  await pressButton(page, enablesLock ? 'Turn on the lock' : 'Not now');
   await getButton(page, /^Switch case/).waitFor();
 }

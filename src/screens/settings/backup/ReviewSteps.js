@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { Button } from '../../../components/common/Button.js';
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { Screen } from '../../../components/layout/Screen.js';
+import { LockOffer } from '../../../components/lock/LockOffer.js';
 import { useAppStore, useServiceContext, useSetting } from '../../../context/ServiceContext.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { useBackButton } from '../../../hooks/useBackButton.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { restoreBackup } from '../../../services/restoreService.js';
@@ -39,13 +41,19 @@ export function CheckResultStep({ title, stagedBackup }) {
           title="This backup works"
           message={
             stagedBackup.hasNewerRecords
-              ? "It opens with that passphrase and nothing in it is damaged. It doesn't have the records you've added since."
+              ? "It opens with that passphrase and nothing in it is damaged. It doesn't have what you've recorded since."
               : 'It opens with that passphrase and nothing in it is damaged.'
           }
         />
       </BackupContents>
     </Screen>
   );
+}
+
+/** Android's back button returns to the review, which keeps the decrypted backup. */
+function RestoreLockOffer({ onBack, onContinue }) {
+  useBackButton(onBack);
+  return <LockOffer onBack={onBack} onContinue={onContinue} />;
 }
 
 export function ReplaceStep({ title, stagedBackup, onFailed }) {
@@ -55,6 +63,7 @@ export function ReplaceStep({ title, stagedBackup, onFailed }) {
   const toast = useToast();
   const isFirstRun = useAppStore((state) => state.cases.length === 0);
   const isLockEnabled = useSetting('lockEnabled');
+  const [isOfferingLock, setIsOfferingLock] = useState(false);
   const [isReplacing, setIsReplacing] = useState(false);
 
   // The screens underneath would show records that are being replaced.
@@ -83,11 +92,17 @@ export function ReplaceStep({ title, stagedBackup, onFailed }) {
   if (isReplacing) {
     return <ProgressScreen title={title} stage={REPLACEMENT_STAGE} />;
   }
+  if (isOfferingLock) {
+    return <RestoreLockOffer onBack={() => setIsOfferingLock(false)} onContinue={restore.run} />;
+  }
+  // A backup does not hold the lock setting, so a new phone would open the records to anyone.
+  const shouldOfferLock = isFirstRun && !isLockEnabled;
+  const startRestore = shouldOfferLock ? () => setIsOfferingLock(true) : restore.run;
   return (
     <Screen
       title={title}
       isScrollable={false}
-      footer={<Button label="Restore this backup" onPress={restore.run} />}
+      footer={<Button label="Restore this backup" onPress={startRestore} />}
     >
       <BackupContents summary={stagedBackup.summary}>
         {stagedBackup.hasNewerRecords && (
@@ -97,7 +112,7 @@ export function ReplaceStep({ title, stagedBackup, onFailed }) {
             message="Restoring will delete them. To keep a copy, go back and make a backup first."
           />
         )}
-        {!isLockEnabled && (
+        {!isFirstRun && !isLockEnabled && (
           <MessageBox
             icon="lock-open"
             message="The app lock isn't part of a backup, and it's off on this phone. You can turn it on in Settings afterwards."
