@@ -12,12 +12,16 @@ export function isCurrentPlan(entitlement) {
 }
 
 /**
- * Decides what an entitlement allows at the Date `now`:
- * `full`, `locked` (no plan), `expired` or `unconfirmed` (both read-only).
+ * Decides what an entitlement allows at the Date `now`: `full`, `locked` (no plan and no records),
+ * or the read-only `unsubscribed`, `expired` and `unconfirmed`.
  */
-export function getPlanAccess(entitlement, now) {
+export function getPlanAccess(entitlement, now, { hasRecords = false } = {}) {
+  if (entitlement.state === 'expired') {
+    return 'expired';
+  }
   if (!isCurrentPlan(entitlement)) {
-    return entitlement.state === 'expired' ? 'expired' : 'locked';
+    // Records can be restored on a phone whose store reports no earlier plan, or is unreachable.
+    return hasRecords ? 'unsubscribed' : 'locked';
   }
   const elapsedMs = now.getTime() - Date.parse(entitlement.lastCheckedAt);
   const isConfirmed =

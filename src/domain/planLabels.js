@@ -45,6 +45,11 @@ const STATUSES_BY_ACCESS = {
     tone: 'neutral',
     detail: 'A plan adds records, letters, the timeline and the dispute pack.',
   },
+  unsubscribed: {
+    label: 'No plan',
+    tone: 'neutral',
+    detail: 'You can read and back up everything. Editing and exporting need a plan.',
+  },
   expired: {
     label: 'Ended',
     tone: 'warning',

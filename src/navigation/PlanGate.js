@@ -5,8 +5,8 @@ import { PlanFeatureContext } from '../context/PlanGateContext.js';
 import { usePlanAccess } from '../hooks/usePlanAccess.js';
 
 /**
- * Shows the paywall instead of `children` without a plan. `isScreen` adds a title and back button.
- * Once shown, `children` stay mounted, so a plan that lapses cannot discard typed text.
+ * Shows the paywall instead of `children` while access is `locked`. `isScreen` adds a title and a
+ * back button. Once shown, `children` stay mounted, so a plan that lapses cannot discard typed text.
  */
 export function PlanGate({ planFeature, isScreen = false, children }) {
   const { access } = usePlanAccess();

@@ -1,5 +1,5 @@
 import { AppError } from '../domain/errors.js';
-import { getPlanAccess } from '../domain/planAccess.js';
+import { getPlanAccess, isCurrentPlan } from '../domain/planAccess.js';
 import { withTimeout } from '../domain/withTimeout.js';
 import { getTimestamp } from './recordStamps.js';
 import { updateSettings } from './settingsService.js';
@@ -8,6 +8,7 @@ export const STORE_TIMEOUT_MS = 15_000;
 
 const ERROR_CODES = {
   locked: 'planRequired',
+  unsubscribed: 'planRequired',
   expired: 'planExpired',
   unconfirmed: 'planUnconfirmed',
 };
@@ -41,7 +42,9 @@ function withStoreTimeout(promise) {
 }
 
 export function getCurrentAccess(context) {
-  return getPlanAccess(getStoredEntitlement(context), context.clock.now());
+  // Without a plan, records change only by a restore or a case change, and both reload the cases.
+  const hasRecords = context.store.getState().cases.some((item) => item.hadRecordsAtLoad);
+  return getPlanAccess(getStoredEntitlement(context), context.clock.now(), { hasRecords });
 }
 
 /** Every paid write and export calls this first. */
@@ -52,15 +55,11 @@ export function assertCanEdit(context) {
   }
 }
 
-export async function listProducts(context) {
-  const products = await withStoreTimeout(context.billing.getProducts());
-  if (products.length === 0) {
-    throw new AppError('storeUnavailable', 'billing.getProducts returned no products');
-  }
-  return products;
+export function listProducts(context) {
+  return withStoreTimeout(context.billing.getProducts());
 }
 
-/** An error or an inconclusive (null) response leaves the stored entitlement as it is. */
+/** Resolves to the store's response. An error or a null response changes nothing. */
 export async function refreshEntitlement(context) {
   const requestNumber = createRequestNumber();
   const entitlement = await withStoreTimeout(
@@ -69,6 +68,7 @@ export async function refreshEntitlement(context) {
   if (entitlement) {
     await saveEntitlement(context, entitlement, requestNumber);
   }
+  return entitlement;
 }
 
 /** Resolves to `trialStarted`, `purchased`, `pending` or `cancelled`. */
@@ -91,8 +91,8 @@ export async function restorePlan(context) {
   if (outcome === 'cancelled') {
     return outcome;
   }
-  await refreshEntitlement(context);
-  return getCurrentAccess(context) === 'full' ? 'restored' : 'nothingToRestore';
+  const entitlement = await refreshEntitlement(context);
+  return entitlement && isCurrentPlan(entitlement) ? 'restored' : 'nothingToRestore';
 }
 
 export async function openSubscriptionManagement({ billing, linking }) {

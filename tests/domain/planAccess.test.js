@@ -29,6 +29,10 @@ describe('getPlanAccess', () => {
     expect(getAccessAt('active', time)).toBe(expectedAccess);
   });
 
+  test('no plan with records gives unsubscribed access', () => {
+    expect(getPlanAccess({ state: 'none' }, new Date(), { hasRecords: true })).toBe('unsubscribed');
+  });
+
   test('a plan that was never confirmed does not allow editing', () => {
     expect(getPlanAccess({ state: 'active', lastCheckedAt: null }, new Date())).toBe('unconfirmed');
   });

@@ -7,7 +7,8 @@ import {
   restorePlan,
 } from '../../src/services/planService.js';
 import { loadAppState } from '../../src/services/settingsService.js';
-import { createTestContext } from '../support/testContext.js';
+import { insertPayment } from '../support/caseRecords.js';
+import { createContextWithCase, createTestContext } from '../support/testContext.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MONTHLY_ID = 'tallykeep.monthly';
@@ -87,6 +88,13 @@ describe('restorePlan', () => {
 
     expect(await restorePlan(context)).toBe('nothingToRestore');
   });
+
+  test('does not report a stored plan as restored when the store returns none', async () => {
+    const context = await createTestContext();
+    context.billing.getEntitlement = async () => null;
+
+    expect(await restorePlan(context)).toBe('nothingToRestore');
+  });
 });
 
 describe.each([
@@ -120,6 +128,14 @@ describe.each([
 });
 
 describe('assertCanEdit', () => {
+  test('requires a plan for records that are viewable without one', async () => {
+    const { context, caseId } = await createContextWithCase({ planState: 'none' });
+    await insertPayment(context, caseId);
+    await loadAppState(context);
+
+    expect(() => assertCanEdit(context)).toThrow(expect.objectContaining({ code: 'planRequired' }));
+  });
+
   test('passes six days after the last confirmation', async () => {
     const context = await createTestContext();
     context.clock.advanceTime(6 * DAY_MS);

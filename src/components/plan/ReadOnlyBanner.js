@@ -18,6 +18,11 @@ const BANNERS = {
     message: 'Your plan has ended. You can read, but not edit or export.',
     actionLabel: 'Renew',
   },
+  unsubscribed: {
+    icon: 'lock-closed',
+    message: 'You can read your records. Editing and exporting need a plan.',
+    actionLabel: 'See plans',
+  },
   unconfirmed: {
     icon: 'cloud-offline',
     message: 'Editing is paused. Go online to confirm your plan.',

@@ -1,5 +1,6 @@
 import { AppError } from '../../domain/errors.js';
 import { childRepository } from './childRepository.js';
+import { recordCountRepository } from './recordCountRepository.js';
 
 async function decodeCase(connection, row) {
   const children = await childRepository.listRecords(connection, row.id);
@@ -11,9 +12,15 @@ function encodeCase({ updatedAt, nickname, role, serviceRef, otherParentLabel, a
 }
 
 export const caseRepository = {
+  /** `hadRecordsAtLoad` goes stale in the app store, which does not reload after a record write. */
   async listCases(connection) {
     const rows = await connection.getAll('SELECT * FROM cases ORDER BY createdAt, rowid');
-    return Promise.all(rows.map((row) => decodeCase(connection, row)));
+    return Promise.all(
+      rows.map(async (row) => ({
+        ...(await decodeCase(connection, row)),
+        hadRecordsAtLoad: await recordCountRepository.hasRecords(connection, row.id),
+      })),
+    );
   },
 
   /** Returns the case with its `children`. */

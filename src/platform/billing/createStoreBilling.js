@@ -36,21 +36,33 @@ export function createStoreBilling(nativeModule, client) {
     }
   }
 
+  async function loadProducts() {
+    const products = await client.getProducts();
+    if (products.length === 0) {
+      throw new AppError('storeUnavailable', 'client.getProducts returned no products');
+    }
+    return products;
+  }
+
+  // Loading products needs the network, so this throws before an offline plan is called expired.
+  async function confirmExpiry(storedEntitlement) {
+    await loadProducts();
+    const entitlement = await client.findEntitlement();
+    return entitlement ?? { ...storedEntitlement, state: 'expired', willRenew: false };
+  }
+
   // Offline, both stores answer from a cache that can be empty or out of date, with no error.
   async function resolveEntitlement(storedEntitlement, now) {
     const entitlement = await client.findEntitlement();
-    if (entitlement && isCurrentPlan(entitlement)) {
+    if (!isCurrentPlan(storedEntitlement) || (entitlement && isCurrentPlan(entitlement))) {
       return entitlement;
     }
-    if (!isCurrentPlan(storedEntitlement)) {
-      return entitlement ?? storedEntitlement;
-    }
-    if (!entitlement && getPlanAccess(storedEntitlement, now) === 'full') {
-      return null;
-    }
-    // Loading products needs the network, so this throws before an offline plan is called expired.
-    await client.getProducts();
-    return entitlement ?? { ...storedEntitlement, state: 'expired', willRenew: false };
+    // A cancelled plan is expected to disappear. One that was due to renew keeps its offline period.
+    const isInconclusive =
+      !entitlement &&
+      storedEntitlement.willRenew !== false &&
+      getPlanAccess(storedEntitlement, now) === 'full';
+    return isInconclusive ? null : confirmExpiry(storedEntitlement);
   }
 
   return {
@@ -58,9 +70,9 @@ export function createStoreBilling(nativeModule, client) {
     managementUrl: client.managementUrl,
 
     /** Resolves to `[{ productId, period, displayPrice, priceMicros, trial }]`, monthly first. */
-    getProducts: () => callStore(client.getProducts),
+    getProducts: () => callStore(loadProducts),
 
-    /** Resolves to `{ state, productId, expiresAt, willRenew }`, or null when inconclusive. */
+    /** Resolves to `{ state, productId, expiresAt, willRenew }`, or null to keep the stored one. */
     getEntitlement: (storedEntitlement, now) =>
       callStore(() => resolveEntitlement(storedEntitlement, now)),
 

@@ -12,7 +12,7 @@ import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useStoreActions } from '../../../hooks/useStoreActions.js';
 import { openSubscriptionManagement } from '../../../services/planService.js';
 
-const PAYWALL_BUTTON_LABELS = { locked: 'See plans', expired: 'Renew', unconfirmed: 'Check now' };
+const PAYWALL_BUTTON_LABELS = { expired: 'Renew', unconfirmed: 'Check now' };
 
 export function SubscriptionScreen({ navigation }) {
   const context = useServiceContext();
@@ -31,7 +31,7 @@ export function SubscriptionScreen({ navigation }) {
       </SummaryCard>
       {!canEdit && (
         <Button
-          label={PAYWALL_BUTTON_LABELS[access]}
+          label={PAYWALL_BUTTON_LABELS[access] ?? 'See plans'}
           onPress={() => navigation.navigate('Paywall')}
         />
       )}
