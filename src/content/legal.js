@@ -92,7 +92,7 @@ export const PRIVACY_POLICY = {
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Deleting a case removes its records, files and reminders from this phone. Deleting the app removes all your records. Neither affects backups or PDFs that you have saved elsewhere.',
+        'Deleting a case removes its records, files and reminders from this phone. Temporary copies of anything you shared are removed when Tallykeep next starts. Deleting the app removes all your records. Neither affects backups or PDFs that you have saved elsewhere.',
       ],
     },
     {

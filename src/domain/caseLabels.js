@@ -6,6 +6,9 @@ export function describeCase({ role, children }) {
   return `${ROLE_LABELS[role]} · ${formatList(children.map((child) => child.name))}`;
 }
 
+/** An archived case can be the active one, and its deadlines then raise no alert. */
+export const ARCHIVED_CASE_TEXT = 'Archived, so its alerts are off';
+
 /** Formats as "2 cases" or "2 cases, 1 archived". */
 export function describeCaseCount(cases) {
   const archivedCount = cases.filter(({ archived }) => archived).length;

@@ -13,7 +13,7 @@ import {
   FIXED_ROLE_MESSAGE,
 } from '../domain/caseSchema.js';
 import { AppError, createValidationError, parseInput } from '../domain/errors.js';
-import { getCaseDirectory, TEMPORARY_DIRECTORY } from '../domain/storagePaths.js';
+import { getCaseDirectory } from '../domain/storagePaths.js';
 import { selectActiveCase } from '../store/createAppStore.js';
 import { reconcileNotifications } from './notificationService.js';
 import { createChanges, createRecord, getToday } from './recordStamps.js';
@@ -155,11 +155,11 @@ export async function reopenCase(context, caseId) {
   await reconcileNotifications(context);
 }
 
+// Temporary exports stay until the next launch. One may be a backup made just before the deletion,
+// which another Android app is still reading.
 async function deleteCaseFiles({ files }, caseId) {
   try {
     await files.deletePath(getCaseDirectory(caseId));
-    // Exports are not filed by case, and any of them could be a copy of this case's records.
-    await files.deletePath(TEMPORARY_DIRECTORY);
   } catch (error) {
     throw new AppError('caseFilesRemain', `Deleting the files of case ${caseId} failed`, {
       cause: error,

@@ -168,6 +168,17 @@ describe('cases', () => {
     expect(screen.queryByRole('radio', { name: /^Second case/ })).toBeNull();
   });
 
+  test('the switcher says when the active case is archived', async () => {
+    await openCaseAction(await createContextWithTwoCases(), 'Second case', 'Archive');
+    await pressButton(/^Second case,/);
+    await pressButton(/^Switch to this case/);
+    await pressButton('Back');
+
+    await pressButton('Switch case, now Second case, archived');
+
+    expect(screen.getByText('Archived, so its alerts are off')).toBeOnTheScreen();
+  });
+
   test('deleting needs the typed name', async () => {
     await openCaseAction(await createContextWithTwoCases(), 'Second case', 'Delete');
 

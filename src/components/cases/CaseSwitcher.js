@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useCase } from '../../context/CaseContext.js';
 import { useAppStore, useServiceContext } from '../../context/ServiceContext.js';
 import { createThemedStyles } from '../../context/ThemeContext.js';
-import { describeCase } from '../../domain/caseLabels.js';
+import { ARCHIVED_CASE_TEXT, describeCase } from '../../domain/caseLabels.js';
 import { useAction } from '../../hooks/useAction.js';
 import { switchCase } from '../../services/caseService.js';
 import { RADII, SIZES, SPACING } from '../../styles/tokens.js';
@@ -38,9 +38,9 @@ function CaseSheet({ activeCaseId, onClose }) {
           .map((caseRecord) => (
             <SelectableRow
               key={caseRecord.id}
-              icon="folder"
+              icon={caseRecord.archived ? 'archive' : 'folder'}
               title={caseRecord.nickname}
-              subtitle={describeCase(caseRecord)}
+              subtitle={caseRecord.archived ? ARCHIVED_CASE_TEXT : describeCase(caseRecord)}
               isSelected={caseRecord.id === activeCaseId}
               onPress={() => selectCase.run(caseRecord.id)}
             />
@@ -73,10 +73,11 @@ export function CaseSwitcher() {
   return (
     <>
       <Touchable
-        label={`Switch case, now ${activeCase.nickname}`}
+        label={`Switch case, now ${activeCase.nickname}${activeCase.archived ? ', archived' : ''}`}
         onPress={() => setIsOpen(true)}
         style={styles.pill}
       >
+        {activeCase.archived && <Icon name="archive" size={17} />}
         <AppText
           variant="label"
           color="brandText"

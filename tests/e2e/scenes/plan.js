@@ -64,6 +64,16 @@ export const SCENES = [
     },
   },
   {
+    name: 'records without a plan',
+    setup: { demoCase: { role: 'receiver', planState: 'none' } },
+    async visitScreens(page, captureScreen) {
+      await openTabs(page, 'Records', 'Calls');
+      await captureScreen('plan-records-without-plan');
+      await openSettingsRow(page, 'Subscription');
+      await captureScreen('plan-subscription-without-plan');
+    },
+  },
+  {
     name: 'settings',
     setup: { demoCase: { role: 'payer', planState: 'trial' } },
     async visitScreens(page, captureScreen) {
@@ -104,6 +114,12 @@ export const SCENES = [
       await pressButton(page, /^Delete/);
       await pressButton(page, 'Delete this case');
       await captureScreen('cases-delete');
+      await pressButton(page, 'Back');
+      await pressButton(page, /^Maximiliana/);
+      await pressButton(page, /^Switch to this case/);
+      await pressButton(page, 'Back');
+      await pressButton(page, /^Switch case/);
+      await captureScreen('cases-switcher');
     },
   },
 ];

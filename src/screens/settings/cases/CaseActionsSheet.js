@@ -31,6 +31,7 @@ export function CaseActionsSheet({ caseRecord, isActive, onClose }) {
           <ListRow
             icon="swap-horizontal"
             title="Switch to this case"
+            subtitle={archived ? 'It stays archived, with its alerts off' : undefined}
             onPress={() => changeCase.run(switchCase, `Switched to ${nickname}`)}
           />
         )}

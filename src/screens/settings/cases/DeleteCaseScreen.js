@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { RowGroup } from '../../../components/cards/Card.js';
 import { ListRow } from '../../../components/cards/ListRow.js';
 import { Button } from '../../../components/common/Button.js';
@@ -24,6 +24,7 @@ function DeleteCaseForm({ caseRecord }) {
   const isOnlyCase = useAppStore(({ cases }) => cases.every(({ id }) => id === caseRecord.id));
   const [confirmation, setConfirmation] = useState('');
   const [confirmationError, setConfirmationError] = useState(null);
+  const inputRef = useRef(null);
 
   // Without any case, the root navigator has already replaced this screen.
   function closeScreen() {
@@ -35,6 +36,8 @@ function DeleteCaseForm({ caseRecord }) {
   function showError(error) {
     if (error.code === 'validationFailed') {
       setConfirmationError(getErrorMessage(error));
+      // Focusing scrolls the field into view, which at large text sizes is below the fold.
+      inputRef.current.focus();
       return;
     }
     toast.showError(error);
@@ -78,6 +81,7 @@ function DeleteCaseForm({ caseRecord }) {
         actions={[{ label: 'Back up first', onPress: () => navigation.navigate('Backup') }]}
       />
       <TextField
+        ref={inputRef}
         label="Type the case name to confirm"
         hint={`Type “${caseRecord.nickname}”.`}
         error={confirmationError}
