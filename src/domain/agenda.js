@@ -1,9 +1,8 @@
 // An agenda entry is `{ id, type, at, record }`, where `type` is `reminder`, `payment` or `deadline`.
+import { DAYS_PER_WEEK } from './calendar.js';
 import { countDaysBetween, formatMonth, toDay, toTimestamp } from './dates.js';
 
 export const COMING_UP_COUNT = 3;
-
-const DAYS_PER_WEEK = 7;
 
 // A payment or a deadline has no time of day: it is due until the end of its date.
 const END_OF_DAY = '23:59';

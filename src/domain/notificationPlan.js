@@ -10,23 +10,38 @@ const MAX_DELIVERY_DELAY_MS = 60 * MS_PER_MINUTE;
 
 const NEUTRAL_TEXT = { title: 'Reminder', body: 'Open the app to see it.' };
 
+function getEarlyAlertMs({ at, alertMinutesBefore }) {
+  return Date.parse(at) - alertMinutesBefore * MS_PER_MINUTE;
+}
+
 /**
- * Returns the timestamp of a reminder's next alert after the Date `now`, or null. When the early
- * alert time has passed, the reminder's own time is used, so that it is never silent.
+ * Returns the timestamp of an undelivered reminder's alert after the Date `now`, or null. When the
+ * early alert time has passed, the reminder's own time is used, so that it is never silent.
  */
-export function getAlertTimestamp({ at, alertMinutesBefore, done }, now) {
-  const dueMs = Date.parse(at);
-  if (done || dueMs <= now.getTime()) {
+export function getAlertTimestamp(reminder, now) {
+  const dueMs = Date.parse(reminder.at);
+  if (reminder.done || dueMs <= now.getTime()) {
     return null;
   }
-  const earlyAlertMs = dueMs - alertMinutesBefore * MS_PER_MINUTE;
+  const earlyAlertMs = getEarlyAlertMs(reminder);
   return new Date(earlyAlertMs > now.getTime() ? earlyAlertMs : dueMs).toISOString();
 }
 
-/** True for an open reminder that has just fallen due, whose notification may still be pending. */
-export function isAwaitingDelivery({ at, done, notificationId }, now) {
+/** True between a reminder's early alert and its own time, once the system has shown that alert. */
+export function isEarlyAlertDelivered(reminder, now, pendingIds) {
+  const { at, done, notificationId } = reminder;
+  const isAfterEarlyAlert =
+    getEarlyAlertMs(reminder) <= now.getTime() && now.getTime() < Date.parse(at);
+  return (
+    !done && isAfterEarlyAlert && notificationId !== null && !pendingIds.includes(notificationId)
+  );
+}
+
+/** True for an open reminder that has just fallen due, whose notification is still pending. */
+export function isAwaitingDelivery({ at, done, notificationId }, now, pendingIds) {
   const elapsedMs = now.getTime() - Date.parse(at);
-  return !done && notificationId !== null && elapsedMs >= 0 && elapsedMs < MAX_DELIVERY_DELAY_MS;
+  const isJustDue = elapsedMs >= 0 && elapsedMs < MAX_DELIVERY_DELAY_MS;
+  return !done && isJustDue && pendingIds.includes(notificationId);
 }
 
 export function getNotificationText({ title, at }, showsDetails) {
@@ -45,4 +60,8 @@ export function planNotifications(reminders, { now, showsDetails, maxCount }) {
       at,
       ...getNotificationText(reminder, showsDetails),
     }));
+}
+
+export function hasSameAlertTime(first, second) {
+  return first.at === second.at && first.alertMinutesBefore === second.alertMinutesBefore;
 }

@@ -16,6 +16,8 @@ const DURATION_UNITS = [
 
 const RELATIVE_DAY_LABELS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+export const ARCHIVED_CASE_NOTICE = "This case is archived, so its reminders won't alert you.";
+
 export const LINKED_TYPE_ICONS = {
   call: 'call',
   payment: 'cash',

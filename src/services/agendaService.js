@@ -25,7 +25,11 @@ async function listPaymentEntries(connection, caseId, today, limit) {
       fromDay: addDaysToDay(today, -OVERDUE_PAYMENT_DAY_COUNT),
       toDay: yesterday,
     })),
-    ...(await paymentRepository.listUpcoming(connection, caseId, { today: yesterday, limit })),
+    // One of these rows may be the opening balance, which is dropped below.
+    ...(await paymentRepository.listUpcoming(connection, caseId, {
+      today: yesterday,
+      limit: limit + 1,
+    })),
   ].filter(({ kind }) => kind === 'regular');
   const paymentIds = payments.map(({ id }) => id);
   const receipts = await receiptRepository.listForPayments(connection, caseId, paymentIds);

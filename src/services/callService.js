@@ -12,6 +12,8 @@ import { createChanges, createRecord, getTimestamp, getToday } from './recordSta
 const DEFAULT_FOLLOW_UP_DAY_COUNT = 7;
 const DEFAULT_FOLLOW_UP_TIME = '10:00';
 
+const NOTE_FIELD_NAMES = ['at', 'staffName', 'department', 'summary'];
+
 /**
  * Returns `{ calls, hasCalls }`. `calls` match `searchText`, latest first, and each has its
  * `followUpReminder` or null. `hasCalls` ignores the search.
@@ -62,15 +64,22 @@ function replaceFollowUp(context, connection, caseId, callId, fields) {
   return replaceLinkedReminders(context, connection, caseId, link, reminders);
 }
 
-/** Keeps a title that the user changed, and reopens a done reminder only when its time moves. */
+/** Keeps a title that the user changed. Only a new time reopens the reminder and alerts again. */
 function getFollowUpChanges(reminder, storedCall, fields) {
   const hasCustomTitle = reminder.title !== getFollowUpTitle(storedCall);
+  const isSameTime = reminder.at === fields.followUpAt;
   return {
     title: hasCustomTitle ? reminder.title : getFollowUpTitle(fields),
     at: fields.followUpAt,
-    done: reminder.done && reminder.at === fields.followUpAt,
-    notificationId: null,
+    done: reminder.done && isSameTime,
+    notificationId: isSameTime ? reminder.notificationId : null,
   };
+}
+
+/** The pack reports `updatedAt` as an edit to the call's notes, so a follow-up alone keeps it. */
+function getCallChanges(context, storedCall, fields) {
+  const isNoteEdited = NOTE_FIELD_NAMES.some((name) => fields[name] !== storedCall[name]);
+  return isNoteEdited ? createChanges(context, fields) : { followUp: fields.followUp };
 }
 
 /** Returns the new call's ID. With `input.followUp`, a reminder is set for `input.followUpAt`. */
@@ -92,7 +101,8 @@ export async function updateCall(context, caseId, callId, input) {
   await context.database.write(async (connection) => {
     const storedCall = await callRepository.getRecord(connection, caseId, callId);
     const [reminder] = await reminderRepository.listGenerated(connection, caseId, [callId]);
-    await callRepository.updateRecord(connection, caseId, callId, createChanges(context, fields));
+    const callChanges = getCallChanges(context, storedCall, fields);
+    await callRepository.updateRecord(connection, caseId, callId, callChanges);
     if (reminder && fields.followUp) {
       const changes = createChanges(context, getFollowUpChanges(reminder, storedCall, fields));
       await reminderRepository.updateRecord(connection, caseId, reminder.id, changes);

@@ -2,6 +2,7 @@ import { caseRepository } from '../database/repositories/caseRepository.js';
 import { reminderRepository } from '../database/repositories/reminderRepository.js';
 import {
   isAwaitingDelivery,
+  isEarlyAlertDelivered,
   MAX_PENDING_NOTIFICATION_COUNT,
   planNotifications,
 } from '../domain/notificationPlan.js';
@@ -53,22 +54,32 @@ async function runReconciliation(context) {
   const { reminders, activeReminders } = await readCandidates(context);
   const pendingIds = await notifier.listPendingIds();
   const now = clock.now();
-  const retainedPairs = activeReminders
-    .filter((reminder) => isAwaitingDelivery(reminder, now))
-    .filter(({ notificationId }) => pendingIds.includes(notificationId))
-    .map(({ id, notificationId }) => [id, notificationId]);
-  const requests = planNotifications(activeReminders, {
-    now,
-    showsDetails: store.getState().settings.showNotificationDetails,
-    maxCount: MAX_PENDING_NOTIFICATION_COUNT - retainedPairs.length,
-  });
+  const lateReminders = activeReminders.filter((reminder) =>
+    isAwaitingDelivery(reminder, now, pendingIds),
+  );
+  // These keep their notificationId, which is what stops a second alert at their own time.
+  const alertedReminders = activeReminders.filter((reminder) =>
+    isEarlyAlertDelivered(reminder, now, pendingIds),
+  );
+  const requests = planNotifications(
+    activeReminders.filter((reminder) => !alertedReminders.includes(reminder)),
+    {
+      now,
+      showsDetails: store.getState().settings.showNotificationDetails,
+      maxCount: MAX_PENDING_NOTIFICATION_COUNT - lateReminders.length,
+    },
+  );
 
   // A notification's ID is its reminder's ID, so scheduling it again replaces it. Unchanged ones
   // are replaced too: Android drops its alarms on a force stop but still lists them as pending.
-  const requiredIds = [...requests.map(({ id }) => id), ...retainedPairs.map(([id]) => id)];
+  const requiredIds = [...requests, ...lateReminders].map(({ id }) => id);
   const staleIds = pendingIds.filter((id) => !requiredIds.includes(id));
   await Promise.allSettled(staleIds.map((id) => notifier.cancel(id)));
   const scheduledPairs = await scheduleNotifications(notifier, requests);
+  const retainedPairs = [...lateReminders, ...alertedReminders].map(({ id, notificationId }) => [
+    id,
+    notificationId,
+  ]);
   await saveNotificationIds(context, reminders, new Map([...retainedPairs, ...scheduledPairs]));
 }
 
@@ -85,6 +96,15 @@ export async function reconcileNotifications(context, { requestPermission = fals
   const run = Promise.allSettled([previousRun.then(() => runReconciliation(context))]);
   queueTailsByNotifier.set(notifier, run);
   await run;
+}
+
+/** Resolves to true when the reminder has had its one alert ahead of its own time. */
+export async function hasAlertedEarly({ database, notifier, clock }, caseId, reminderId) {
+  const reminder = await database.read((connection) =>
+    reminderRepository.findRecord(connection, caseId, reminderId),
+  );
+  const pendingIds = await notifier.listPendingIds();
+  return reminder !== null && isEarlyAlertDelivered(reminder, clock.now(), pendingIds);
 }
 
 /** Resolves to `granted`, `requestable` or `denied`. */

@@ -3,6 +3,7 @@ import { caseRepository } from '../database/repositories/caseRepository.js';
 import { reminderRepository } from '../database/repositories/reminderRepository.js';
 import { addDaysToDay, toTimestamp } from '../domain/dates.js';
 import { parseInput } from '../domain/errors.js';
+import { hasSameAlertTime } from '../domain/notificationPlan.js';
 import { createReminderSchema } from '../domain/reminderSchema.js';
 import { switchCase } from './caseService.js';
 import { reconcileNotifications } from './notificationService.js';
@@ -65,7 +66,8 @@ export async function updateReminder(context, caseId, reminderId, input) {
     const schema = createReminderSchema(context.clock.now(), stored.at);
     const { link, ...fields } = parseInput(schema, input);
     const linkColumns = stored.isManual ? await getLinkColumns(connection, caseId, link) : {};
-    const changes = createChanges(context, { ...fields, ...linkColumns });
+    const notificationId = hasSameAlertTime(stored, fields) ? stored.notificationId : null;
+    const changes = createChanges(context, { ...fields, ...linkColumns, notificationId });
     await reminderRepository.updateRecord(connection, caseId, reminderId, changes);
   });
   await reconcileNotifications(context, { requestPermission: !input.done });
@@ -83,14 +85,13 @@ export async function setReminderDone(context, caseId, reminderId, done) {
   await reconcileNotifications(context);
 }
 
-/** Deleting a call's follow-up reminder also clears that call's `followUp`. */
+/** Deleting a call's follow-up reminder also clears that call's `followUp`, keeping its `updatedAt`. */
 export async function deleteReminder(context, caseId, reminderId) {
   await context.database.write(async (connection) => {
     const reminder = await reminderRepository.getRecord(connection, caseId, reminderId);
     await reminderRepository.deleteRecords(connection, caseId, [reminderId]);
     if (isFollowUp(reminder)) {
-      const changes = createChanges(context, { followUp: false });
-      await callRepository.updateRecord(connection, caseId, reminder.linkedId, changes);
+      await callRepository.updateRecord(connection, caseId, reminder.linkedId, { followUp: false });
     }
   });
   await reconcileNotifications(context);

@@ -186,3 +186,25 @@ test("the details switch puts the reminder's title in its notification", async (
 
   expect(context.notifier.getScheduledItems()).toMatchObject([{ title: 'Ring the school' }]);
 });
+
+describe("the editor's alert field", () => {
+  test('says that an early alert has been delivered', async () => {
+    const reminderId = await addTestReminder(context, caseId, { alertMinutesBefore: 60 });
+    context.clock.setTime(toTimestamp('2027-01-12', '08:10'));
+    context.notifier.deliverDueItems();
+    await renderApp(context);
+
+    await tapNotification(reminderId);
+
+    expect(await screen.findByText(/^You've had this alert/)).toBeOnTheScreen();
+  });
+
+  test('shows the banner when permission is denied', async () => {
+    context.notifier.setPermission('denied');
+    await renderApp(context);
+
+    await pressButton(/^Add a reminder/);
+
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+});

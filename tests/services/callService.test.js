@@ -15,6 +15,7 @@ import {
   addTestReminder,
   CALL_INPUT,
   listStoredReminders,
+  MS_PER_MINUTE,
 } from '../support/reminderFixtures.js';
 import { addTestCase, createContextWithCase } from '../support/testContext.js';
 
@@ -191,5 +192,38 @@ describe('follow-up', () => {
     await deleteReminder(context, caseId, reminder.id);
 
     expect(await getCallInput(context, caseId, callId)).toMatchObject({ followUp: false });
+  });
+});
+
+describe('updatedAt, which the pack reports as an edit to the notes', () => {
+  const FOLLOW_UP_INPUT = { ...CALL_INPUT, followUp: true };
+  let callId;
+
+  async function isCallEdited() {
+    const { calls } = await getCallLog(context, caseId, '', 30);
+    return calls[0].updatedAt !== calls[0].createdAt;
+  }
+
+  beforeEach(async () => {
+    callId = await addTestCall(context, caseId, FOLLOW_UP_INPUT);
+    context.clock.advanceTime(MS_PER_MINUTE);
+  });
+
+  test.each([
+    ['changes with the summary', { summary: 'Corrected.' }, true],
+    ['is kept by a save without changes', {}, false],
+    ['is kept when the follow-up is turned off', { followUp: false }, false],
+  ])('%s', async (_, overrides, expected) => {
+    await updateCall(context, caseId, callId, { ...FOLLOW_UP_INPUT, ...overrides });
+
+    expect(await isCallEdited()).toBe(expected);
+  });
+
+  test('is kept when the follow-up reminder is deleted', async () => {
+    const [reminder] = await listStoredReminders(context, caseId);
+
+    await deleteReminder(context, caseId, reminder.id);
+
+    expect(await isCallEdited()).toBe(false);
   });
 });

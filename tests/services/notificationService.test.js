@@ -4,7 +4,11 @@ import {
   reconcileNotifications,
   setNotificationDetails,
 } from '../../src/services/notificationService.js';
-import { deleteReminder, setReminderDone } from '../../src/services/reminderService.js';
+import {
+  deleteReminder,
+  setReminderDone,
+  updateReminder,
+} from '../../src/services/reminderService.js';
 import {
   addTestReminder,
   listStoredReminders,
@@ -153,6 +157,51 @@ describe('cancellation', () => {
     await reconcileNotifications(context);
 
     expect(getScheduledIds()).toEqual([reminderId]);
+  });
+});
+
+describe('an early alert whose time has passed', () => {
+  const EARLY_INPUT = { ...REMINDER_INPUT, alertMinutesBefore: 60 };
+  let reminderId;
+
+  function getScheduledTimes() {
+    return notifier.getScheduledItems().map(({ at }) => at);
+  }
+
+  beforeEach(async () => {
+    reminderId = await addTestReminder(context, caseId, EARLY_INPUT);
+    context.clock.setTime(toTimestamp('2027-01-12', '08:10'));
+  });
+
+  test('is not followed by a second alert once delivered', async () => {
+    notifier.deliverDueItems();
+
+    await reconcileNotifications(context);
+    await reconcileNotifications(context);
+
+    expect(getScheduledTimes()).toEqual([]);
+  });
+
+  test('is not repeated when the title is edited', async () => {
+    notifier.deliverDueItems();
+
+    await updateReminder(context, caseId, reminderId, { ...EARLY_INPUT, title: 'Ring again' });
+
+    expect(getScheduledTimes()).toEqual([]);
+  });
+
+  test('is followed by another when the offset is edited', async () => {
+    notifier.deliverDueItems();
+
+    await updateReminder(context, caseId, reminderId, { ...EARLY_INPUT, alertMinutesBefore: 90 });
+
+    expect(getScheduledTimes()).toEqual([REMINDER_INPUT.at]);
+  });
+
+  test("moves to the reminder's own time when the system has not delivered it", async () => {
+    await reconcileNotifications(context);
+
+    expect(getScheduledTimes()).toEqual([REMINDER_INPUT.at]);
   });
 });
 

@@ -2,6 +2,7 @@ import { MessageBox } from '../../../components/common/MessageBox.js';
 import { PermissionBanner } from '../../../components/reminders/PermissionBanner.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useSetting } from '../../../context/ServiceContext.js';
+import { ARCHIVED_CASE_NOTICE } from '../../../domain/reminderLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useForegroundQuery } from '../../../hooks/useForegroundQuery.js';
 import { getNotificationPermission } from '../../../services/notificationService.js';
@@ -37,12 +38,7 @@ export function AlertNotice() {
   const { archived } = useCase();
   const permissionQuery = useForegroundQuery(getNotificationPermission);
   if (archived) {
-    return (
-      <MessageBox
-        icon="archive"
-        message="This case is archived, so its reminders won't alert you."
-      />
-    );
+    return <MessageBox icon="archive" message={ARCHIVED_CASE_NOTICE} />;
   }
   return permissionQuery.data === 'granted' ? (
     <ExactAlarmHint />

@@ -6,20 +6,14 @@ import { Button } from '../../../components/common/Button.js';
 import { IconButton } from '../../../components/common/IconButton.js';
 import { FieldFrame } from '../../../components/forms/FieldFrame.js';
 import { LINKED_TYPE_ICONS } from '../../../domain/reminderLabels.js';
+import { getRecordRoute } from '../../../navigation/getRecordRoute.js';
 import { LinkPickerSheet } from './LinkPickerSheet.js';
-
-const RECORD_ROUTES = {
-  call: { routeName: 'CallEditor', parameterName: 'callId' },
-  payment: { routeName: 'PaymentEditor', parameterName: 'paymentId' },
-  document: { routeName: 'Document', parameterName: 'documentId' },
-  letter: { routeName: 'LetterEditor', parameterName: 'letterId' },
-};
 
 function LinkedRecordRow({ link, isSaved, onRemove }) {
   const navigation = useNavigation();
-  const { routeName, parameterName } = RECORD_ROUTES[link.linkedType];
+  const { name, params } = getRecordRoute(link.linkedType, link.linkedId);
   // The record replaces this editor, whose values would be stale after an edit to the record.
-  const openRecord = () => navigation.replace(routeName, { [parameterName]: link.linkedId });
+  const openRecord = () => navigation.replace(name, params);
   return (
     <RowGroup>
       <ListRow

@@ -1,7 +1,5 @@
-import { useWatch } from 'react-hook-form';
 import { RowGroup } from '../../../components/cards/Card.js';
 import { Button } from '../../../components/common/Button.js';
-import { ChipField } from '../../../components/forms/ChipField.js';
 import { DateTimeField } from '../../../components/forms/DateField.js';
 import { FormField } from '../../../components/forms/FormField.js';
 import { FormScreen } from '../../../components/forms/FormScreen.js';
@@ -10,11 +8,8 @@ import { TextField } from '../../../components/forms/TextField.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { getAlertTimestamp } from '../../../domain/notificationPlan.js';
-import { describeAlert, getAlertOptions } from '../../../domain/reminderLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
-import { useCurrentTimestamp } from '../../../hooks/useCurrentTimestamp.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { useToast } from '../../../hooks/useToast.js';
@@ -24,6 +19,7 @@ import {
   getReminderInput,
   updateReminder,
 } from '../../../services/reminderService.js';
+import { AlertField } from './AlertField.js';
 import { LinkField } from './LinkField.js';
 
 function getDeleteQuestion(isFollowUp) {
@@ -35,21 +31,6 @@ function getDeleteQuestion(isFollowUp) {
     confirmLabel: 'Delete',
     isDestructive: true,
   };
-}
-
-function AlertField({ form, storedMinutesBefore }) {
-  const now = useCurrentTimestamp();
-  const values = useWatch({ control: form.control });
-  return (
-    <FormField
-      form={form}
-      name="alertMinutesBefore"
-      component={ChipField}
-      label="Alert"
-      options={getAlertOptions(storedMinutesBefore)}
-      hint={describeAlert(getAlertTimestamp(values, new Date(now)), now)}
-    />
-  );
 }
 
 function ReminderForm({ title, reminderId, input }) {
@@ -95,7 +76,7 @@ function ReminderForm({ title, reminderId, input }) {
         </RowGroup>
       )}
       <FormField form={form} name="at" component={DateTimeField} label="When" />
-      <AlertField form={form} storedMinutesBefore={storedValues.alertMinutesBefore} />
+      <AlertField form={form} reminderId={reminderId} storedValues={storedValues} />
       {(isManual || storedValues.link) && (
         <FormField
           form={form}
