@@ -1,7 +1,16 @@
 // An "entry" is the `{ withUser, status }` of one child's night, or null when nothing is logged.
+import { addDaysToDay, toDay } from './dates.js';
 import { isUserPayer } from './sharedCare.js';
 
 export const NIGHT_CHOICES = ['user', 'otherParent', 'missed', 'none', 'unchanged'];
+
+const NIGHT_END_HOUR = 5;
+
+/** A night belongs to the date of its evening, so before NIGHT_END_HOUR that is the previous day. */
+export function getCurrentNightDate(timestamp) {
+  const day = toDay(timestamp);
+  return new Date(timestamp).getHours() < NIGHT_END_HOUR ? addDaysToDay(day, -1) : day;
+}
 
 function getStayStatus(date, today) {
   return date > today ? 'planned' : 'stayed';

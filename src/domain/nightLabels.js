@@ -27,8 +27,10 @@ export function describeNextBand({ nextBand, nightsToNextBand }) {
     : 'This is the highest band';
 }
 
-export function describeCoverage(firstRecordedDate) {
-  return `Your records cover less than a year. The first night is ${formatShortDay(firstRecordedDate)}.`;
+/** Takes a summary whose records start inside or after its window. */
+export function describeCoverage({ firstRecordedDate, endDate }, today) {
+  const coverage = endDate === today ? 'cover less than a year' : "don't cover all of those days";
+  return `Your records ${coverage}. The first night is ${formatShortDay(firstRecordedDate)}.`;
 }
 
 /** Formats as "12", or as "9–12" when the children's `counts` differ. */
@@ -68,6 +70,22 @@ export function describeNights(nights, caseRecord) {
       return isEveryChild ? description : `${formatList(names)} ${description}`;
     })
     .join('; ');
+}
+
+/** Describes newly added `nights`, as in "3 nights with you logged and 2 nights planned". */
+export function describeAddedNights(nights, caseRecord) {
+  const countDates = (status) =>
+    new Set(nights.filter((night) => night.status === status).map(({ date }) => date)).size;
+  const stayedCount = countDates('stayed');
+  const plannedCount = countDates('planned');
+  const payer = `with ${getPayerName(caseRecord)}`;
+  if (stayedCount === 0) {
+    return `${formatCount(plannedCount, 'night')} ${payer} planned`;
+  }
+  const loggedText = `${formatCount(stayedCount, 'night')} ${payer} logged`;
+  return plannedCount === 0
+    ? loggedText
+    : `${loggedText} and ${formatCount(plannedCount, 'night')} planned`;
 }
 
 export function describeWindowCount(nightCount) {

@@ -1,12 +1,22 @@
 import { RATE_TABLE } from '../content/rateTable.js';
 import { fromDayNumber, toDayNumber } from './calendar.js';
 import { addDaysToDay } from './dates.js';
+import { CYCLE_DAY_COUNT } from './nightPattern.js';
 import { getSharedCareBand } from './sharedCareBands.js';
 
 export const WINDOW_DAY_COUNT = 365;
 
 export function getWindowStart(endDate) {
   return addDaysToDay(endDate, 1 - WINDOW_DAY_COUNT);
+}
+
+/**
+ * True when the records reach back to `startDate`. `firstNight` may be null. A pattern that is
+ * applied from `startDate` has its first night anywhere in its first cycle.
+ */
+export function isWindowCovered(firstNight, startDate) {
+  const toleranceDayCount = firstNight?.entrySource === 'pattern' ? CYCLE_DAY_COUNT - 1 : 0;
+  return firstNight !== null && firstNight.date <= addDaysToDay(startDate, toleranceDayCount);
 }
 
 /** Returns the `withUser` value of a night with the paying parent, in a case of `role`. */

@@ -1,7 +1,6 @@
-import { getWeekStart } from './calendar.js';
 import { addDaysToDay } from './dates.js';
 import { groupBy } from './groupBy.js';
-import { findBandChanges, isUserPayer, WINDOW_DAY_COUNT } from './sharedCare.js';
+import { findBandChanges, WINDOW_DAY_COUNT } from './sharedCare.js';
 
 export const TIMELINE_TYPES = ['bandChange', 'letter', 'document', 'call', 'payment', 'nights'];
 
@@ -15,28 +14,21 @@ export function sortTimelineEntries(entries) {
   });
 }
 
-function countChildNights(child, weekNights, role) {
-  const nights = weekNights.filter((night) => night.childId === child.id);
-  const stayedNights = nights.filter((night) => night.status === 'stayed');
-  const payerCount = stayedNights.filter((night) => night.withUser === isUserPayer(role)).length;
-  return {
-    childId: child.id,
-    name: child.name,
-    payerCount,
-    receiverCount: stayedNights.length - payerCount,
-    missedCount: nights.length - stayedNights.length,
-  };
+function getChildCounts({ id: childId, name }, weekCounts) {
+  const counts = weekCounts.find((row) => row.childId === childId);
+  const { payerCount = 0, receiverCount = 0, missedCount = 0 } = counts ?? {};
+  return { childId, name, payerCount, receiverCount, missedCount };
 }
 
-/** Groups stayed and missed `nights`, newest first, into entries dated by a week's first night. */
-export function createWeekEntries(nights, { role, children }) {
-  const nightsByWeek = groupBy(nights, (night) => getWeekStart(night.date));
-  return [...nightsByWeek].map(([weekStart, weekNights]) => ({
+/** Groups the rows of `countWeeklyNights` into entries, each dated by its week's first night. */
+export function createWeekEntries(weeklyCounts, children) {
+  const countsByWeek = groupBy(weeklyCounts, (row) => row.weekStart);
+  return [...countsByWeek].map(([weekStart, weekCounts]) => ({
     id: `nights-${weekStart}`,
     type: 'nights',
-    date: weekNights.at(-1).date,
+    date: weekCounts[0].firstDate,
     weekStart,
-    children: children.map((child) => countChildNights(child, weekNights, role)),
+    children: children.map((child) => getChildCounts(child, weekCounts)),
   }));
 }
 
@@ -46,13 +38,12 @@ export function getBandHistoryStart(fromDay) {
 }
 
 /**
- * Returns the band changes of a range from counted `{ childId, date }` nights. Children with the
+ * Returns the band changes of a range from counted `{ childId, dates }` rows. Children with the
  * same change share an entry, and `childNames` is null when that is all of them.
  */
-export function createBandChangeEntries(countedNights, children, { fromDay, toDay }) {
-  const nightsByChildId = groupBy(countedNights, (night) => night.childId);
+export function createBandChangeEntries(countedDates, children, { fromDay, toDay }) {
   const changes = children.flatMap((child) => {
-    const dates = (nightsByChildId.get(child.id) ?? []).map((night) => night.date);
+    const dates = countedDates.find(({ childId }) => childId === child.id)?.dates ?? [];
     return findBandChanges(dates, toDay)
       .filter((change) => change.date >= fromDay)
       .map((change) => ({ change, childName: child.name }));

@@ -11,6 +11,7 @@ import {
   getWindowStart,
   isCountedNight,
   isUserPayer,
+  isWindowCovered,
 } from '../domain/sharedCare.js';
 import { getToday } from './recordStamps.js';
 
@@ -32,7 +33,7 @@ export function getSharedCareSummary(context, caseId, endDate = getToday(context
   const startDate = getWindowStart(endDate);
   return context.database.read(async (connection) => {
     const caseRecord = await caseRepository.getCase(connection, caseId);
-    const firstRecordedDate = await nightRepository.findFirstRecordedDate(connection, caseId);
+    const firstNight = await nightRepository.findFirstRecordedNight(connection, caseId);
     const counts = await nightRepository.countStayedNights(connection, caseId, {
       withUser: isUserPayer(caseRecord.role),
       fromDay: startDate,
@@ -48,8 +49,8 @@ export function getSharedCareSummary(context, caseId, endDate = getToday(context
       endDate,
       children,
       childrenAgree: children.every((child) => child.nightCount === children[0].nightCount),
-      firstRecordedDate,
-      coversFullYear: firstRecordedDate !== null && firstRecordedDate <= startDate,
+      firstRecordedDate: firstNight?.date ?? null,
+      coversFullYear: isWindowCovered(firstNight, startDate),
     };
   });
 }

@@ -18,13 +18,14 @@ import { getToday } from './recordStamps.js';
 const EARLIEST_DAY = '1900-01-01';
 
 async function readWeekEntries(connection, caseRecord, { fromDay, elapsedDay, limit }) {
-  const nights = await timelineRepository.listNights(connection, caseRecord.id, {
+  const weeklyCounts = await timelineRepository.countWeeklyNights(connection, caseRecord.id, {
+    withUser: isUserPayer(caseRecord.role),
     fromDay,
     toDay: elapsedDay,
     limit: limit && limit * DAYS_PER_WEEK * caseRecord.children.length,
   });
   // The row limit can cut short only a week beyond the first `limit`.
-  return createWeekEntries(nights, caseRecord).slice(0, limit);
+  return createWeekEntries(weeklyCounts, caseRecord.children).slice(0, limit);
 }
 
 async function readPaymentEntries(connection, { id: caseId }, { fromDay, elapsedDay, limit }) {
@@ -71,12 +72,12 @@ const ENTRY_READERS = {
 };
 
 async function readBandChangeEntries(connection, caseRecord, range) {
-  const nights = await nightRepository.listStayedDates(connection, caseRecord.id, {
+  const countedDates = await nightRepository.listStayedDates(connection, caseRecord.id, {
     withUser: isUserPayer(caseRecord.role),
     fromDay: getBandHistoryStart(range.fromDay),
     toDay: range.toDay,
   });
-  return createBandChangeEntries(nights, caseRecord.children, range);
+  return createBandChangeEntries(countedDates, caseRecord.children, range);
 }
 
 /**

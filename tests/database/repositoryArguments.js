@@ -72,7 +72,7 @@ export function getSpecialArguments(rows) {
       listPlannedBefore: [[PERIOD.toDay]],
       countStayedNights: [[{ ...PERIOD, withUser: true }]],
       listStayedDates: [[{ ...PERIOD, withUser: true }]],
-      findFirstRecordedDate: [[]],
+      findFirstRecordedNight: [[]],
     },
     packDraftRepository: { deleteDraft: [[]] },
     packItemRepository: {
@@ -110,7 +110,7 @@ export function getSpecialArguments(rows) {
       setNotificationId: [[reminderId, 'changed-id']],
     },
     timelineRepository: {
-      listNights: [[LIMITED_PERIOD]],
+      countWeeklyNights: [[{ ...LIMITED_PERIOD, withUser: true }]],
       listPayments: [[LIMITED_PERIOD]],
       listDocuments: [[LIMITED_PERIOD]],
       listLetters: [[LIMITED_PERIOD]],

@@ -35,6 +35,20 @@ test('acceptance check 12: a night is saved while the store is unreachable', asy
   expect(screen.getByText('1 night')).toBeOnTheScreen();
 });
 
+test.each([
+  [0, '2027-01-10'],
+  [4, '2027-01-10'],
+  [5, '2027-01-11'],
+])('Log tonight at %i:30 on 11 January logs the night of %s', async (hour, expectedDate) => {
+  const fixture = await createTwoChildFixture({ now: new Date(2027, 0, 11, hour, 30) });
+  await renderApp(fixture.context);
+
+  await pressButton('Log tonight');
+
+  const { nights } = await listAllRows(fixture);
+  expect(nights.map(({ date }) => date)).toEqual([expectedDate, expectedDate]);
+});
+
 test('Undo takes back Log tonight', async () => {
   const { context } = await createTwoChildFixture();
   await renderApp(context);

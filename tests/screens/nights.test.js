@@ -146,12 +146,14 @@ test('the year view opens a month', async () => {
 
 test('a tap with an expired plan opens the night read-only', async () => {
   const fixture = await createTwoChildFixture();
+  await saveChoices(fixture, { fromDay: '2027-01-08', note: 'Collected late.' });
   await setPlanState(fixture.context, 'expired');
   await openNights(fixture);
 
   await pressButton(/^Fri 8 Jan/);
 
-  expect(screen.getByLabelText('Note')).toHaveProp('readOnly', true);
+  expect(screen.getByText('Collected late.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
 describe('the night sheet', () => {
@@ -197,4 +199,25 @@ describe('the night sheet', () => {
 
     expect(screen.getByText('Keep this to 5,000 characters or fewer.')).toBeOnTheScreen();
   });
+});
+
+test('a range that ends after today reports its later nights as planned', async () => {
+  await openNights(await createTwoChildFixture());
+  await pressButton('Select nights or add a note');
+  await pressButton(/^Sat 9 Jan 2027/);
+  await pressButton(/^Wed 13 Jan 2027/);
+
+  await pressButton('Log 5 nights');
+
+  expect(screen.getByText('3 nights with you logged and 2 nights planned')).toBeOnTheScreen();
+});
+
+test('the coverage warning refers to the chosen window when it ends before today', async () => {
+  const fixture = await createTwoChildFixture();
+  await logConsecutiveNights(fixture, '2025-03-01', 1);
+  await openNights(fixture);
+
+  await pickDate('In the last 365 days', '2025-01-31');
+
+  expect(screen.getByText(/^Your records don't cover all of those days/)).toBeOnTheScreen();
 });

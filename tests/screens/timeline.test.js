@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { loadDemoCase } from '../../dev/demo/loadDemoCase.js';
 import { createCall } from '../../src/services/callService.js';
+import { addCompleteDraft, createLetterContext } from '../support/letterFixtures.js';
 import { createTwoChildFixture, saveChoices } from '../support/nightFixtures.js';
 import { openTabs, pressButton, pressControl, renderApp } from '../support/renderApp.js';
 import { createTestContext } from '../support/testContext.js';
@@ -63,4 +64,14 @@ test.each([
   await pressButton(rowName);
 
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a letter opens its record', async () => {
+  const fixture = await createLetterContext();
+  await addCompleteDraft(fixture, 'complaint');
+  await openTimeline(fixture);
+
+  await pressButton(/Your letter, Not sent$/);
+
+  expect(await screen.findByDisplayValue(/No call-back\./)).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import { caseRepository } from '../../src/database/repositories/caseRepository.js';
+import { applyPattern } from '../../src/services/nightPatternService.js';
 import { getNightYear, getSharedCareSummary } from '../../src/services/nightService.js';
 import {
+  createPatternInput,
   createTwoChildFixture,
   logConsecutiveNights,
   saveChoices,
@@ -67,6 +69,18 @@ test.each([
 ])('with a first night on %s, coversFullYear is %s', async (firstDay, expected) => {
   const fixture = await createTwoChildFixture();
   await logConsecutiveNights(fixture, firstDay, 1);
+
+  const summary = await getSharedCareSummary(fixture.context, fixture.caseId);
+
+  expect(summary.coversFullYear).toBe(expected);
+});
+
+test.each([
+  ['2026-01-11', true],
+  ['2026-01-26', false],
+])('with alternate weekends from %s, coversFullYear is %s', async (fromDay, expected) => {
+  const fixture = await createTwoChildFixture();
+  await applyPattern(fixture.context, fixture.caseId, createPatternInput(fixture, { fromDay }));
 
   const summary = await getSharedCareSummary(fixture.context, fixture.caseId);
 

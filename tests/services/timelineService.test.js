@@ -24,6 +24,22 @@ test('nights are grouped into weeks from Monday, newest first', async () => {
   ]);
 });
 
+test("a receiver's week counts each child's nights with each parent, and missed nights", async () => {
+  const fixture = await createTwoChildFixture({ role: 'receiver' });
+  await saveChoices(fixture, { fromDay: '2027-01-05', choices: ['none', 'user'] });
+  await saveChoices(fixture, { fromDay: '2027-01-10', choices: ['otherParent', 'missed'] });
+
+  expect(await listEntries(fixture)).toMatchObject([
+    {
+      date: '2027-01-05',
+      children: [
+        { name: 'Ava', payerCount: 1, receiverCount: 0, missedCount: 0 },
+        { name: 'Leo', payerCount: 0, receiverCount: 1, missedCount: 1 },
+      ],
+    },
+  ]);
+});
+
 test('planned nights are left out', async () => {
   const fixture = await createTwoChildFixture();
   await logConsecutiveNights(fixture, '2027-01-12', 2);

@@ -39,21 +39,23 @@ export const nightRepository = {
     );
   },
 
-  /** Returns `{ childId, date }` rows. */
-  listStayedDates(connection, caseId, { withUser, fromDay, toDay }) {
-    return connection.getAll(
-      `SELECT childId, date FROM nights
-       WHERE caseId = ? AND date BETWEEN ? AND ? AND status = 'stayed' AND withUser = ?`,
+  /** Returns `{ childId, dates }` for each child who has such a night. */
+  async listStayedDates(connection, caseId, { withUser, fromDay, toDay }) {
+    const rows = await connection.getAll(
+      `SELECT childId, json_group_array(date) AS dates FROM nights
+       WHERE caseId = ? AND date BETWEEN ? AND ? AND status = 'stayed' AND withUser = ?
+       GROUP BY childId`,
       [caseId, fromDay, toDay, Number(withUser)],
     );
+    return rows.map(({ childId, dates }) => ({ childId, dates: JSON.parse(dates) }));
   },
 
-  /** Returns the earliest date that is not merely planned, or null. */
-  async findFirstRecordedDate(connection, caseId) {
+  /** Returns the earliest night that is not merely planned, or null. */
+  async findFirstRecordedNight(connection, caseId) {
     const [night] = await repository.listRecords(connection, caseId, {
       where: "status <> 'planned'",
       limit: 1,
     });
-    return night?.date ?? null;
+    return night ?? null;
   },
 };

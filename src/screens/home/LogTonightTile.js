@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { ActionTile } from '../../components/cards/ActionTile.js';
 import { useCase } from '../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../context/ServiceContext.js';
-import { getTapAction } from '../../domain/nightEntries.js';
+import { formatNearbyDay } from '../../domain/dates.js';
+import { getCurrentNightDate, getTapAction } from '../../domain/nightEntries.js';
 import { getPayerName } from '../../domain/nightLabels.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp.js';
 import { usePlanAccess } from '../../hooks/usePlanAccess.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { logNights } from '../../services/nightLogService.js';
@@ -17,17 +19,19 @@ export function LogTonightTile() {
   const context = useServiceContext();
   const caseRecord = useCase();
   const today = useToday();
+  const date = getCurrentNightDate(useCurrentTimestamp());
   const showUndoToast = useUndoToast();
   const { requireEditAccess } = usePlanAccess();
   const [editedRange, setEditedRange] = useState(null);
-  const nights = useServiceQuery(listNights, [caseRecord.id, today, today]).data?.nights ?? [];
+  const nights = useServiceQuery(listNights, [caseRecord.id, date, date]).data?.nights ?? [];
   const isLogged = nights.some((night) => night.status !== 'planned');
-  const tonight = { fromDay: today, toDay: today };
+  const tonight = { fromDay: date, toDay: date };
+  const nightName = date === today ? 'Tonight' : formatNearbyDay(date, today);
 
   const logTonight = useAction(async () => {
     const change = await logNights(context, caseRecord.id, tonight);
     if (change.dateCount > 0) {
-      showUndoToast(`Tonight logged with ${getPayerName(caseRecord)}`, change);
+      showUndoToast(`${nightName} logged with ${getPayerName(caseRecord)}`, change);
     }
   });
 

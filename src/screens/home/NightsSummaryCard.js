@@ -25,6 +25,7 @@ function describeChild({ name, nightCount, band }) {
 }
 
 function LoadedCard({ caption, summary, onPress }) {
+  const today = useToday();
   const { children, childrenAgree, coversFullYear, firstRecordedDate } = summary;
   const shownChildren = childrenAgree ? children.slice(0, 1) : children;
   const [{ band }] = children;
@@ -50,7 +51,7 @@ function LoadedCard({ caption, summary, onPress }) {
         ))}
         {isShort && (
           <AppText variant="secondary" color="onBrand">
-            {describeCoverage(firstRecordedDate)}
+            {describeCoverage(summary, today)}
           </AppText>
         )}
       </SummaryCard>

@@ -11,6 +11,7 @@ import { DOCUMENT_KIND_LABELS, getDeadlineBadge } from '../../../domain/document
 import { formatPence } from '../../../domain/money.js';
 import { getPaymentBadge } from '../../../domain/paymentLabels.js';
 import { describeWeek } from '../../../domain/timelineLabels.js';
+import { getRecordRoute } from '../../../navigation/getRecordRoute.js';
 import { openSection } from '../../../navigation/openSection.js';
 import { BandChangeMarker } from './BandChangeMarker.js';
 
@@ -65,12 +66,12 @@ function getLetterRow({ date, record }) {
   };
 }
 
-const ROW_TYPES = {
-  nights: { getRow: getWeekRow },
-  payment: { getRow: getPaymentRow, routeName: 'PaymentEditor', idParam: 'paymentId' },
-  call: { getRow: getCallRow, routeName: 'CallEditor', idParam: 'callId' },
-  document: { getRow: getDocumentRow, routeName: 'Document', idParam: 'documentId' },
-  letter: { getRow: getLetterRow, routeName: 'LetterEditor', idParam: 'letterId' },
+const ROW_GETTERS = {
+  nights: getWeekRow,
+  payment: getPaymentRow,
+  call: getCallRow,
+  document: getDocumentRow,
+  letter: getLetterRow,
 };
 
 export const TimelineRow = memo(function TimelineRow({ entry }) {
@@ -78,15 +79,19 @@ export const TimelineRow = memo(function TimelineRow({ entry }) {
   const caseRecord = useCase();
   const today = useToday();
   const openMonth = () => openSection(navigation, 'nights', { date: entry.date });
+
+  function openRecord() {
+    const { name, params } = getRecordRoute(entry.type, entry.id);
+    navigation.navigate(name, params);
+  }
+
   if (entry.type === 'bandChange') {
     return <BandChangeMarker entry={entry} onPress={openMonth} />;
   }
-  const { getRow, routeName, idParam } = ROW_TYPES[entry.type];
-  const openRecord = () => navigation.navigate(routeName, { [idParam]: entry.id });
   return (
     <ListRow
-      {...getRow(entry, { caseRecord, today })}
-      onPress={routeName ? openRecord : openMonth}
+      {...ROW_GETTERS[entry.type](entry, { caseRecord, today })}
+      onPress={entry.type === 'nights' ? openMonth : openRecord}
     />
   );
 });

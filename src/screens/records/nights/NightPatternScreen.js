@@ -58,15 +58,6 @@ export function NightPatternScreen() {
     : 'Add nights';
   return (
     <FormScreen title="Usual pattern" form={form} saveLabel={saveLabel} isReadOnly={!canEdit}>
-      <FormField
-        form={form}
-        name="nightIndexes"
-        component={PatternNightsField}
-        label={`Nights with ${getPayerName(caseRecord)}`}
-        cycleDays={listSampleCycleDays(pattern, today)}
-      />
-      <FormField {...dateProps} name="fromDay" label="From" />
-      <FormField {...dateProps} name="toDay" label="To" hint="Choose a later date to plan ahead." />
       {caseRecord.children.length > 1 && (
         <FormField
           form={form}
@@ -77,6 +68,15 @@ export function NightPatternScreen() {
           options={caseRecord.children.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
+      <FormField
+        form={form}
+        name="nightIndexes"
+        component={PatternNightsField}
+        label={`Nights with ${getPayerName(caseRecord)}`}
+        cycleDays={listSampleCycleDays(pattern, today)}
+      />
+      <FormField {...dateProps} name="fromDay" label="From" />
+      <FormField {...dateProps} name="toDay" label="To" hint="Choose a later date to plan ahead." />
       {preview && <PatternPreview preview={preview} />}
     </FormScreen>
   );

@@ -1,4 +1,6 @@
 import { useEffect, useState } from 'react';
+import { RowGroup } from '../../../components/cards/Card.js';
+import { ListRow } from '../../../components/cards/ListRow.js';
 import { AppText } from '../../../components/common/AppText.js';
 import { Button } from '../../../components/common/Button.js';
 import { MessageBox } from '../../../components/common/MessageBox.js';
@@ -50,6 +52,16 @@ function getUnchangedLabel(isSingleNight, { choicesByChildId }) {
   return Object.values(choicesByChildId).includes('unchanged') ? 'Not confirmed yet' : null;
 }
 
+function NightSummary({ nights, note }) {
+  const description = capitalizeText(describeNights(nights, useCase()));
+  return (
+    <RowGroup>
+      <ListRow icon="moon" title={description} />
+      {note !== '' && <ListRow icon="create" title="Note" subtitle={note} />}
+    </RowGroup>
+  );
+}
+
 function NightForm({ title, range, records, onSaved, onClose }) {
   const context = useServiceContext();
   const caseRecord = useCase();
@@ -86,6 +98,20 @@ function NightForm({ title, range, records, onSaved, onClose }) {
     }
   }
 
+  const countingRule = (
+    <AppText variant="secondary">
+      {`Only nights spent with ${getPayerName(caseRecord)} count towards the band.`}
+    </AppText>
+  );
+  if (!canEdit) {
+    return (
+      <Sheet title={title} onClose={handleClose} footer={<ReadOnlyBanner />}>
+        {isSingleNight && <NightSummary nights={records.nights} note={values.note} />}
+        {countingRule}
+      </Sheet>
+    );
+  }
+
   const footer = (
     <>
       {saveError && !noteError && <MessageBox tone="error" message={getErrorMessage(saveError)} />}
@@ -93,19 +119,13 @@ function NightForm({ title, range, records, onSaved, onClose }) {
     </>
   );
   return (
-    <Sheet title={title} onClose={handleClose} footer={canEdit ? footer : <ReadOnlyBanner />}>
-      {canEdit ? (
-        <NightChoiceFields
-          value={values.choicesByChildId}
-          onChange={(choicesByChildId) => updateValues({ choicesByChildId })}
-          isFuture={range.fromDay > today}
-          unchangedLabel={getUnchangedLabel(isSingleNight, initialValues)}
-        />
-      ) : (
-        <AppText variant="rowTitle">
-          {capitalizeText(describeNights(records.nights, caseRecord))}
-        </AppText>
-      )}
+    <Sheet title={title} onClose={handleClose} footer={footer}>
+      <NightChoiceFields
+        value={values.choicesByChildId}
+        onChange={(choicesByChildId) => updateValues({ choicesByChildId })}
+        isFuture={range.fromDay > today}
+        unchangedLabel={getUnchangedLabel(isSingleNight, initialValues)}
+      />
       {isSingleNight ? (
         <TextField
           label="Note"
@@ -114,15 +134,12 @@ function NightForm({ title, range, records, onSaved, onClose }) {
           hint="The note stays with this date, even if the night is removed."
           error={noteError}
           value={values.note}
-          isDisabled={!canEdit}
           onChange={(note) => updateValues({ note })}
         />
       ) : (
         <MessageBox message="This replaces what is logged on these dates. Your notes are kept." />
       )}
-      <AppText variant="secondary">
-        {`Only nights spent with ${getPayerName(caseRecord)} count towards the band.`}
-      </AppText>
+      {countingRule}
     </Sheet>
   );
 }

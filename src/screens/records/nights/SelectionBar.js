@@ -7,7 +7,7 @@ import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
 import { countRangeDays } from '../../../domain/calendar.js';
-import { formatNightRange, getPayerName } from '../../../domain/nightLabels.js';
+import { describeAddedNights, formatNightRange } from '../../../domain/nightLabels.js';
 import { formatCount } from '../../../domain/text.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useToast } from '../../../hooks/useToast.js';
@@ -33,8 +33,7 @@ export function SelectionBar({ range, onEdit, onClose }) {
       toast.showInfo('Already logged, so nothing changed.');
       return;
     }
-    const nights = `${formatCount(change.dateCount, 'night')} with ${getPayerName(caseRecord)}`;
-    showUndoToast(`${nights} ${isPlan ? 'planned' : 'logged'}`, change);
+    showUndoToast(describeAddedNights(change.nights.added, caseRecord), change);
   });
 
   return (

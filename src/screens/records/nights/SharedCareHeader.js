@@ -6,7 +6,7 @@ import { Badge } from '../../../components/common/Badge.js';
 import { Icon } from '../../../components/common/Icon.js';
 import { Touchable } from '../../../components/common/Touchable.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
+import { useAppStore, useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
 import { formatShortDay, parseDay, toDay } from '../../../domain/dates.js';
 import {
@@ -53,6 +53,8 @@ function WindowPicker({ endDate, onChange }) {
   const styles = useStyles();
   const { DatePicker } = useServiceContext();
   const today = useToday();
+  // Android's picker is a native dialog, which would draw over the lock screen.
+  const isLocked = useAppStore((state) => state.isLocked);
   const [isOpen, setIsOpen] = useState(false);
   const isToday = endDate === today;
   const text = isToday
@@ -84,7 +86,7 @@ function WindowPicker({ endDate, onChange }) {
           </AppText>
         </Touchable>
       )}
-      {isOpen && (
+      {isOpen && !isLocked && (
         <DatePicker
           title="Count nights up to"
           mode="date"
@@ -102,6 +104,7 @@ function WindowPicker({ endDate, onChange }) {
 export function SharedCareHeader({ summary, onChangeEndDate }) {
   const styles = useStyles();
   const caseRecord = useCase();
+  const today = useToday();
   const { children, childrenAgree, coversFullYear, firstRecordedDate, endDate } = summary;
   return (
     <Card style={styles.card}>
@@ -117,7 +120,7 @@ export function SharedCareHeader({ summary, onChangeEndDate }) {
       {!coversFullYear && (
         <AppText variant="secondary" color={firstRecordedDate ? 'warning' : 'brandText'}>
           {firstRecordedDate
-            ? describeCoverage(firstRecordedDate)
+            ? describeCoverage(summary, today)
             : 'No nights yet. Tap a date to log one, or add your usual pattern below.'}
         </AppText>
       )}
