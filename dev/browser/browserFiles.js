@@ -47,8 +47,9 @@ export const browserFiles = {
   openWriter: async (path) => (await getFileHandle(path, true)).createWritable(),
   getSize: async (path) => (await getFile(path)).size,
   getUri: async (path) => URL.createObjectURL(await getFile(path)),
+  copyFile: async (fromPath, toPath) => browserFiles.writeBytes(toPath, await getFile(fromPath)),
   async moveFile(fromPath, toPath) {
-    await browserFiles.writeBytes(toPath, await getFile(fromPath));
+    await browserFiles.copyFile(fromPath, toPath);
     await browserFiles.deletePath(fromPath);
   },
   async listNames(path) {

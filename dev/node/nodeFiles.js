@@ -48,6 +48,12 @@ export function createNodeFiles(rootDirectory) {
       }
       fs.renameSync(resolvePath(fromPath), prepareDestination(toPath));
     },
+    copyFile: async (fromPath, toPath) =>
+      fs.copyFileSync(
+        resolvePath(fromPath),
+        prepareDestination(toPath),
+        fs.constants.COPYFILE_EXCL,
+      ),
     listNames: async (path) =>
       fs.existsSync(resolvePath(path)) ? fs.readdirSync(resolvePath(path)) : [],
     deletePath: async (path) => fs.rmSync(resolvePath(path), { recursive: true, force: true }),

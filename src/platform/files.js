@@ -12,10 +12,10 @@ function createFile(path) {
   return file;
 }
 
-async function moveFile(sourceFile, path) {
-  const destinationFile = getFile(path);
-  destinationFile.parentDirectory.create({ intermediates: true, idempotent: true });
-  await sourceFile.move(destinationFile);
+function prepareDestination(path) {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
 }
 
 /** App storage. Every `path` is relative to it, and parent directories are created as needed. */
@@ -48,10 +48,13 @@ export const files = {
   getUri: async (path) => getFile(path).uri,
 
   /** Rejects when `toPath` exists. */
-  moveFile: async (fromPath, toPath) => moveFile(getFile(fromPath), toPath),
+  moveFile: async (fromPath, toPath) => getFile(fromPath).move(prepareDestination(toPath)),
+
+  /** Rejects when `toPath` exists. */
+  copyFile: async (fromPath, toPath) => getFile(fromPath).copy(prepareDestination(toPath)),
 
   /** Moves a file that a native module left in the cache into app storage. Phone adapters only. */
-  adoptFile: async (uri, toPath) => moveFile(new File(uri), toPath),
+  adoptFile: async (uri, toPath) => new File(uri).move(prepareDestination(toPath)),
 
   /** Returns the names of the entries in a directory; none when it does not exist. */
   async listNames(path) {
