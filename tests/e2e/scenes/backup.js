@@ -1,11 +1,18 @@
 import { readFileSync } from 'node:fs';
 import {
+  fillPassphrase,
   makeFirstBackup,
   openBackupScreen,
   submitNewPassphrase,
   submitPassphrase,
 } from '../support/backup.js';
-import { chooseFiles, getButton, getVisibleText, pressButton } from '../support/preview.js';
+import {
+  chooseFiles,
+  getButton,
+  getVisibleText,
+  pressButton,
+  waitUntilIdle,
+} from '../support/preview.js';
 
 const PASSPHRASE = 'plum kettle window';
 
@@ -36,6 +43,7 @@ export const SCENES = [
     name: 'making a backup',
     setup: { demoCase: { role: 'payer' } },
     async visitScreens(page, captureScreen) {
+      await waitUntilIdle(page);
       await getButton(page, 'Remind me later').scrollIntoViewIfNeeded();
       await captureScreen('backup-home-prompt');
       await openBackupScreen(page);
@@ -62,6 +70,11 @@ export const SCENES = [
       await pressButton(page, 'Save to a folder');
       await getButton(page, /^Change passphrase/).waitFor();
       await captureScreen('backup-today');
+      await pressButton(page, /^Change passphrase/);
+      await fillPassphrase(page, 'Passphrase', 'short');
+      await pressButton(page, 'Make the backup');
+      await getVisibleText(page, 'Use at least 8 characters.').first().waitFor();
+      await captureScreen('backup-change-passphrase-error');
     },
   },
   {

@@ -24,15 +24,12 @@ function describeFiles({ fileCount, fileSizeBytes }) {
     : `${formatCount(fileCount, 'attached file')}, ${formatFileSize(fileSizeBytes)}`;
 }
 
-/**
- * `children` are notices, which stand between the date and the lists. The page holds no control,
- * so it takes the focus itself for a keyboard to scroll it.
- */
+/** `children` are notices, which appear between the date and the lists. */
 export function BackupContents({ summary, children }) {
   const { createdAt, cases, recordCounts } = summary;
   const recordTypes = RECORD_TYPES.filter(({ key }) => recordCounts[key] > 0);
   return (
-    <ScrollPage tabIndex={0}>
+    <ScrollPage>
       <SummaryCard
         caption="Backup made"
         badgeLabel={formatTime(createdAt)}

@@ -7,8 +7,8 @@ export function BackupFileRow({ name, sizeBytes }) {
     <RowGroup>
       <ListRow
         icon="document-lock"
-        title={name}
-        subtitle={`${formatFileSize(sizeBytes)} · encrypted`}
+        title={`Encrypted backup, ${formatFileSize(sizeBytes)}`}
+        subtitle={name}
       />
     </RowGroup>
   );
