@@ -11,6 +11,7 @@ import {
 
 // Lengths are PDF points.
 const MAX_FONT_SIZE = 10;
+const MIN_FIELD_HEIGHT = 14;
 const FIELD_INSET = { width: 4, height: 1 };
 
 function isHidden(field) {
@@ -26,6 +27,17 @@ function replaceUnsupportedCharacters(text, font) {
     /\S/gu,
     (character) => [character, character.normalize('NFD')[0]].find(isSupported) ?? '?',
   );
+}
+
+// pdf-lib pads and clips a field's text, so a shallow field would get an illegibly small size.
+function heightenUnframedWidget(widget) {
+  const rectangle = widget.getRectangle();
+  const appearance = widget.getAppearanceCharacteristics();
+  const isFramed = appearance?.getBorderColor() || appearance?.getBackgroundColor();
+  if (!isFramed && rectangle.height > 0 && rectangle.height < MIN_FIELD_HEIGHT) {
+    const y = rectangle.y - (MIN_FIELD_HEIGHT - rectangle.height) / 2;
+    widget.setRectangle({ ...rectangle, y, height: MIN_FIELD_HEIGHT });
+  }
 }
 
 // The standard font's metrics differ from those of the form's own, whose size may clip the text.
@@ -58,6 +70,7 @@ function redrawTextField(form, field) {
   if (drawableText !== text && hasCurrentAppearance(form, field)) {
     return;
   }
+  field.acroField.getWidgets().forEach(heightenUnframedWidget);
   fitFontSize(field, drawableText, font);
   field.acroField.setValue(PDFHexString.fromText(drawableText));
   form.markFieldAsDirty(field.ref);

@@ -2,6 +2,7 @@ import {
   ParseSpeeds,
   PDFArray,
   PDFBool,
+  PDFDict,
   PDFDocument,
   PDFInvalidObject,
   PDFName,
@@ -12,6 +13,7 @@ import { AppError } from '../domain/errors.js';
 import { detectFileFormat, isTruncated } from '../domain/fileFormats.js';
 import { flattenPdfForm } from './flattenPdfForm.js';
 import { sanitizePdfPages } from './sanitizePdf.js';
+import { assertIntactStreams } from './streamIntegrity.js';
 
 // pdf-lib reports these causes only through its error messages.
 const ERROR_CODES_BY_MESSAGE = {
@@ -52,13 +54,22 @@ function hasReadableContent({ node, doc: { context } }) {
   return !contents || streams.every((stream) => context.lookup(stream) instanceof PDFStream);
 }
 
+function hasReadableResources({ node, doc: { context } }) {
+  return [PDFName.Font, PDFName.XObject].every((resourceType) => {
+    const resources = node.Resources()?.get(resourceType);
+    const dictionary = context.lookup(resources);
+    const references = dictionary instanceof PDFDict ? dictionary.values() : [resources];
+    return !resources || references.every((reference) => context.lookup(reference));
+  });
+}
+
 function assertIntactPages(pdf) {
   const hasInvalidObject = pdf.context
     .enumerateIndirectObjects()
     .some(([, object]) => object instanceof PDFInvalidObject);
   const hasInvalidPage = pdf.getPages().some((page) => {
     const { width, height } = page.getCropBox();
-    return width === 0 || height === 0 || !hasReadableContent(page);
+    return width === 0 || height === 0 || !hasReadableContent(page) || !hasReadableResources(page);
   });
   if (hasInvalidObject || hasInvalidPage) {
     throw new AppError('pdfDamaged', 'A page has no area, or refers to an unreadable object');
@@ -87,6 +98,7 @@ async function rewritePdf(bytes, password) {
   sanitizePdfPages(sourcePdf);
   const pdf = await copyPagesToNewPdf(sourcePdf);
   assertIntactPages(pdf);
+  assertIntactStreams(pdf);
   return {
     bytes: await pdf.save({ useObjectStreams: false, objectsPerTick: ParseSpeeds.Fast }),
     pageCount: pdf.getPageCount(),
