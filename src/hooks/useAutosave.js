@@ -2,19 +2,21 @@ import { usePreventRemove, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServiceContext } from '../context/ServiceContext.js';
 import { useConfirm } from './useConfirm.js';
+import { usePlanAccess } from './usePlanAccess.js';
 import { DISCARD_QUESTION } from './useRecordForm.js';
 
-const AUTOSAVE_DELAY_MS = 400;
+const AUTOSAVE_INTERVAL_MS = 500;
 
 /**
- * Calls `saveValue` with the last value given to `scheduleSave`: after a pause in typing, when the
- * app leaves the foreground, and on unmount. `flushSave` saves at once and rejects on failure.
- * After a failure `error` is set, and leaving the screen asks first.
+ * Calls `saveValue` with the last value given to `scheduleSave`: at intervals during typing, when
+ * the app leaves the foreground, when a lapsed plan resumes, and on unmount. `flushSave` saves at
+ * once and rejects on failure. After a failure `error` is set, and leaving retries, then asks.
  */
 export function useAutosave(saveValue) {
   const { appState } = useServiceContext();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const { canEdit } = usePlanAccess();
   const [error, setError] = useState(null);
   const unsavedRef = useRef(null);
   const timerRef = useRef(null);
@@ -39,6 +41,7 @@ export function useAutosave(saveValue) {
 
   function flushSave() {
     clearTimeout(timerRef.current);
+    timerRef.current = null;
     const save = lastSaveRef.current.then(saveUnsavedValue);
     lastSaveRef.current = Promise.allSettled([save]);
     return save;
@@ -46,8 +49,7 @@ export function useAutosave(saveValue) {
 
   function scheduleSave(value) {
     unsavedRef.current = { value };
-    clearTimeout(timerRef.current);
-    timerRef.current = setTimeout(flushSave, AUTOSAVE_DELAY_MS);
+    timerRef.current ??= setTimeout(flushSave, AUTOSAVE_INTERVAL_MS);
   }
 
   const flushLatest = useEffectEvent(flushSave);
@@ -59,8 +61,15 @@ export function useAutosave(saveValue) {
     };
   }, [appState]);
 
+  useEffect(() => {
+    if (canEdit) {
+      flushLatest();
+    }
+  }, [canEdit]);
+
   usePreventRemove(error !== null, async ({ data }) => {
-    if (await confirm(DISCARD_QUESTION)) {
+    const [retry] = await Promise.allSettled([flushSave()]);
+    if (retry.status === 'fulfilled' || (await confirm(DISCARD_QUESTION))) {
       navigation.dispatch(data.action);
     }
   });
