@@ -4,7 +4,7 @@ import {
   saveLetterDetails,
   startLetter,
 } from '../../src/services/letterDraftService.js';
-import { markLetterSent } from '../../src/services/letterService.js';
+import { markLetterSent } from '../../src/services/sentLetterService.js';
 import { getProfile, saveProfile } from '../../src/services/profileService.js';
 
 export const DEMO_PROFILE = {

@@ -11,7 +11,8 @@ export const DEADLINE_GUIDANCE = {
   },
   appeal: {
     rule: 'One month from the date on the notice',
-    arrival: 'Your appeal, on form SSCS2, must reach the tribunal by then.',
+    arrival:
+      'Your appeal must reach the tribunal by then. Use form SSCS2, except in Northern Ireland.',
     lateMessage:
       'The tribunal can accept a late appeal for up to 12 more months. Send it now and give your reasons for the delay.',
     articleId: 'appeal',

@@ -2,7 +2,8 @@
 // `composedBody` is the template's text on which `body` is based; they differ once it is edited.
 import { z } from 'zod';
 import { LETTER_TEMPLATES } from '../content/letters/index.js';
-import { addDaysToDay } from './dates.js';
+import { addDaysToDay, formatShortDay } from './dates.js';
+import { AppError, parseInput } from './errors.js';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -68,6 +69,19 @@ export function createCompleteLetterSchema(letter) {
   });
 }
 
+export function assertCompleteLetter(letter) {
+  parseInput(createCompleteLetterSchema(letter), { ...letter.fields, body: letter.body });
+}
+
+export function assertDraft({ id, status }) {
+  if (status !== 'draft') {
+    throw new AppError(
+      'letterAlreadySent',
+      `Letter ${id} must have status draft, received ${status}`,
+    );
+  }
+}
+
 export const draftBodySchema = z.object({
   body: z
     .string()
@@ -77,9 +91,24 @@ export const draftBodySchema = z.object({
     ),
 });
 
-export function createSentLetterSchema(today) {
+/** Returns the latest past day that the letter's answers name, or undefined. */
+export function getEarliestSentDate({ templateKey, fields }) {
+  return LETTER_TEMPLATES[templateKey].questions
+    .filter(({ name, type }) => type === 'pastDate' && fields.answers[name])
+    .map(({ name }) => fields.answers[name])
+    .sort()
+    .at(-1);
+}
+
+export function createSentLetterSchema(letter, today) {
+  const earliestDate = getEarliestSentDate(letter);
   return z.object({
-    sentDate: daySchema.refine((day) => day <= today, "The date sent can't be in the future."),
+    sentDate: daySchema
+      .refine((day) => day <= today, "The date sent can't be in the future.")
+      .refine((day) => !earliestDate || day >= earliestDate, {
+        error: () =>
+          `The letter refers to ${formatShortDay(earliestDate)}, so it can't have been sent before then.`,
+      }),
     chaseDate: daySchema.nullable(),
   });
 }

@@ -98,3 +98,20 @@ export async function markReconsiderationRequested(context, connection, caseId, 
     });
   }
 }
+
+/**
+ * Reverses `markReconsiderationRequested` inside the caller's transaction, given the `id`,
+ * `documentDate` and `deadlineDate` that the decision had. Does nothing at any other stage.
+ */
+export async function undoReconsiderationRequest(context, connection, caseId, previous) {
+  const decision = await documentRepository.findDocument(connection, caseId, previous.id);
+  if (decision?.decisionStage === 'reconsiderationRequested') {
+    const customDeadlineDate =
+      decision.documentDate === previous.documentDate ? previous.deadlineDate : null;
+    const fields = parseDocument(
+      { ...decision, decisionStage: 'received', customDeadlineDate },
+      getToday(context),
+    );
+    await writeDecisionChanges(context, connection, caseId, decision, fields);
+  }
+}

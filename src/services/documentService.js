@@ -4,6 +4,7 @@ import { addDaysToDay } from '../domain/dates.js';
 import { DEADLINE_ACTION_LABELS } from '../domain/documentLabels.js';
 import { documentFilesSchema, parseDocument } from '../domain/documentSchema.js';
 import { parseInput } from '../domain/errors.js';
+import { groupBy } from '../domain/groupBy.js';
 import { getCaseFilePath } from '../domain/storagePaths.js';
 import { reconcileDeadlineAlerts, syncDeadlineReminders } from './decisionService.js';
 import {
@@ -27,9 +28,11 @@ async function attachFiles(connection, caseId, documents) {
     caseId,
     documents.map(({ id }) => id),
   );
-  const filesByDocumentId = new Map(documents.map(({ id }) => [id, []]));
-  files.forEach((file) => filesByDocumentId.get(file.documentId).push(file));
-  return documents.map((document) => ({ ...document, files: filesByDocumentId.get(document.id) }));
+  const filesByDocumentId = groupBy(files, (file) => file.documentId);
+  return documents.map((document) => ({
+    ...document,
+    files: filesByDocumentId.get(document.id) ?? [],
+  }));
 }
 
 async function readDocument(connection, caseId, documentId) {

@@ -3,50 +3,66 @@ import { caseRepository } from '../database/repositories/caseRepository.js';
 import { documentRepository } from '../database/repositories/documentRepository.js';
 import { letterRepository } from '../database/repositories/letterRepository.js';
 import { profileRepository } from '../database/repositories/profileRepository.js';
-import { AppError, parseInput } from '../domain/errors.js';
-import { composeLetterBody, draftBodySchema, isBodyEdited } from '../domain/letters.js';
+import { parseInput } from '../domain/errors.js';
+import { linkDecision } from '../domain/letterDecision.js';
+import {
+  assertDraft,
+  composeLetterBody,
+  draftBodySchema,
+  isBodyEdited,
+} from '../domain/letters.js';
 import { toContactValues } from '../domain/profileSchema.js';
 import { getFirstPaymentDay, getLetterFacts } from './letterFactsService.js';
 import { assertCanEdit } from './planService.js';
 import { createChanges, createRecord, getToday } from './recordStamps.js';
 
-export function getLetter(context, caseId, letterId) {
-  return context.database.read((connection) =>
-    letterRepository.getRecord(connection, caseId, letterId),
+/** A draft reflects the edits made to its decision since the draft was saved. */
+export async function readLetter(connection, caseId, letterId) {
+  const letter = await letterRepository.getRecord(connection, caseId, letterId);
+  if (letter.status !== 'draft' || !letter.fields.decision) {
+    return letter;
+  }
+  const document = await documentRepository.findDocument(
+    connection,
+    caseId,
+    letter.fields.decision.id,
   );
+  return document?.kind === 'decision'
+    ? { ...letter, fields: linkDecision(letter.fields, document) }
+    : letter;
+}
+
+export function getLetter(context, caseId, letterId) {
+  return context.database.read((connection) => readLetter(connection, caseId, letterId));
 }
 
 async function composeCurrentBody(context, caseId, letter) {
   return composeLetterBody(letter, await getLetterFacts(context, caseId, letter));
 }
 
-async function getDecisionLink(connection, caseId, documentId) {
-  const { id, documentDate, decisionType, deadlineType, deadlineDate } =
-    await documentRepository.getRecord(connection, caseId, documentId);
-  return {
-    id,
-    documentDate,
-    decisionType,
-    deadlineDate: deadlineType === 'reconsideration' ? deadlineDate : null,
-  };
+async function getLastUsedReference(connection, caseId) {
+  const [letter] = await letterRepository.listRecords(connection, caseId, {
+    where: "fields ->> '$.reference' <> ''",
+    order: 'letterDate DESC, updatedAt DESC',
+    limit: 1,
+  });
+  return letter?.fields.reference ?? '';
 }
 
 async function getInitialFields(connection, caseId, { templateKey, documentId, today }) {
   const profile = await profileRepository.getProfile(connection);
   const { serviceRef } = await caseRepository.getCase(connection, caseId);
   const firstPaymentDay = await getFirstPaymentDay(connection, caseId);
-  const isChallenge = templateKey === 'reconsideration' && documentId;
-  const decision = isChallenge ? await getDecisionLink(connection, caseId, documentId) : null;
-  return {
+  const fields = {
     sender: toContactValues(profile),
-    reference: serviceRef ?? profile.reference ?? '',
+    reference: serviceRef ?? profile.reference ?? (await getLastUsedReference(connection, caseId)),
     recipient: DEFAULT_RECIPIENT,
-    decision,
-    answers: {
-      ...LETTER_TEMPLATES[templateKey].getDefaultAnswers?.({ today, firstPaymentDay }),
-      ...(decision && { decisionDate: decision.documentDate }),
-    },
+    decision: null,
+    answers: LETTER_TEMPLATES[templateKey].getDefaultAnswers?.({ today, firstPaymentDay }) ?? {},
   };
+  return templateKey === 'reconsideration' && documentId
+    ? linkDecision(fields, await documentRepository.getRecord(connection, caseId, documentId))
+    : fields;
 }
 
 /** Starts a draft and returns its ID. A decision that already has a draft gets that draft. */
@@ -98,12 +114,7 @@ export async function getLetterState(context, caseId, letterId) {
 export async function updateDraft(context, caseId, letterId, changeLetter) {
   assertCanEdit(context);
   const draft = await getLetter(context, caseId, letterId);
-  if (draft.status !== 'draft') {
-    throw new AppError(
-      'letterAlreadySent',
-      `Letter ${letterId} must have status draft, received ${draft.status}`,
-    );
-  }
+  assertDraft(draft);
   const changedDraft = await changeLetter({ ...draft, letterDate: getToday(context) });
   await context.database.write((connection) =>
     letterRepository.updateRecord(

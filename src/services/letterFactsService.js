@@ -5,6 +5,7 @@ import { documentRepository } from '../database/repositories/documentRepository.
 import { paymentRepository } from '../database/repositories/paymentRepository.js';
 import { formatLongDay, toDay } from '../domain/dates.js';
 import { DECISION_TYPE_LABELS } from '../domain/documentLabels.js';
+import { getChallengedDecision } from '../domain/letterDecision.js';
 import { getSharedCareSummary } from './nightService.js';
 import { getPaymentSchedule } from './paymentService.js';
 
@@ -22,11 +23,20 @@ async function getPaymentFigures(context, caseId, { periodFrom, periodTo }) {
   return schedule.ledger.length > 0 || schedule.openingBalancePence !== 0 ? schedule : null;
 }
 
-function getDecisionLabel({ decision, answers }) {
-  const isLinked = decision?.documentDate === answers.decisionDate;
-  return isLinked && decision?.decisionType !== 'other'
-    ? DECISION_TYPE_LABELS[decision?.decisionType]
+async function getNightFigures(context, caseId, { periodTo }) {
+  if (!periodTo) {
+    return null;
+  }
+  const summary = await getSharedCareSummary(context, caseId, periodTo);
+  // Without records, a count of zero would claim that the children never stayed.
+  return summary.firstRecordedDate !== null && summary.firstRecordedDate <= periodTo
+    ? summary
     : null;
+}
+
+function getDecisionLabel(fields) {
+  const decisionType = getChallengedDecision(fields)?.decisionType;
+  return decisionType === 'other' ? null : DECISION_TYPE_LABELS[decisionType];
 }
 
 export async function getLetterFacts(context, caseId, { templateKey, fields }) {
@@ -34,14 +44,14 @@ export async function getLetterFacts(context, caseId, { templateKey, fields }) {
     caseRepository.getCase(connection, caseId),
   );
   const { answers } = fields;
-  const quotesNights = templateKey === 'sharedCareCover' && answers.periodTo;
   return {
     role,
     childNames: children.map(({ name }) => name),
     decisionLabel: getDecisionLabel(fields),
     payments:
       templateKey === 'arrearsQuery' ? await getPaymentFigures(context, caseId, answers) : null,
-    sharedCare: quotesNights ? await getSharedCareSummary(context, caseId, answers.periodTo) : null,
+    sharedCare:
+      templateKey === 'sharedCareCover' ? await getNightFigures(context, caseId, answers) : null,
   };
 }
 

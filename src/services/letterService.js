@@ -1,20 +1,16 @@
 import { getLetterTitle } from '../content/letters/index.js';
 import { letterRepository } from '../database/repositories/letterRepository.js';
-import { toTimestamp } from '../domain/dates.js';
 import { parseInput } from '../domain/errors.js';
-import { createCompleteLetterSchema, createSentLetterSchema } from '../domain/letters.js';
+import { assertCompleteLetter, createCompleteLetterSchema } from '../domain/letters.js';
 import { renderHtmlDocument } from '../pdf/html.js';
 import { LETTER_STYLES, renderLetterMarkup } from '../pdf/letterMarkup.js';
-import { markReconsiderationRequested } from './decisionService.js';
 import { sharePdf } from './exportService.js';
 import { getLetter, updateDraft } from './letterDraftService.js';
-import { deleteLinkedReminders, replaceLinkedReminders } from './linkedReminderService.js';
+import { deleteLinkedReminders } from './linkedReminderService.js';
 import { reconcileNotifications } from './notificationService.js';
 import { assertCanEdit } from './planService.js';
 import { getProfile, saveProfile } from './profileService.js';
-import { createChanges, getToday } from './recordStamps.js';
-
-const CHASE_REMINDER_TIME = '09:00';
+import { getToday } from './recordStamps.js';
 
 export function listLetters(context, caseId, limit) {
   return context.database.read((connection) =>
@@ -25,19 +21,13 @@ export function listLetters(context, caseId, limit) {
   );
 }
 
-function toCheckedValues({ fields, body }) {
-  return { ...fields, body };
-}
-
 /** Returns a message for each missing or invalid detail. A letter with any must not be exported. */
 export function listLetterProblems(letter) {
-  const result = createCompleteLetterSchema(letter).safeParse(toCheckedValues(letter));
+  const result = createCompleteLetterSchema(letter).safeParse({
+    ...letter.fields,
+    body: letter.body,
+  });
   return result.success ? [] : result.error.issues.map((issue) => issue.message);
-}
-
-function assertComplete(letter) {
-  parseInput(createCompleteLetterSchema(letter), toCheckedValues(letter));
-  return letter;
 }
 
 /**
@@ -58,7 +48,10 @@ export async function exportLetter(context, caseId, letterId) {
   const storedLetter = await getLetter(context, caseId, letterId);
   const letter =
     storedLetter.status === 'draft'
-      ? await updateDraft(context, caseId, letterId, assertComplete)
+      ? await updateDraft(context, caseId, letterId, (draft) => {
+          assertCompleteLetter(draft);
+          return draft;
+        })
       : storedLetter;
   const body = renderLetterMarkup(letter, { includesContactDetails: true });
   const bytes = await context.printer.printToPdf(
@@ -68,42 +61,6 @@ export async function exportLetter(context, caseId, letterId) {
     bytes,
     title: `${getLetterTitle(letter.templateKey)} ${letter.letterDate}`,
   });
-}
-
-/** Records `sentDate` and fixes the text. A `chaseDate` adds a reminder. */
-export async function markLetterSent(context, caseId, letterId, input) {
-  assertCanEdit(context);
-  const { sentDate, chaseDate } = parseInput(createSentLetterSchema(getToday(context)), input);
-  await context.database.write(async (connection) => {
-    const draft = await letterRepository.getRecord(connection, caseId, letterId);
-    const letterDate = draft.letterDate < sentDate ? draft.letterDate : sentDate;
-    assertComplete({ ...draft, letterDate });
-    await letterRepository.updateRecord(
-      connection,
-      caseId,
-      letterId,
-      createChanges(context, { status: 'final', letterDate, sentDate }),
-    );
-    if (draft.fields.decision) {
-      await markReconsiderationRequested(context, connection, caseId, draft.fields.decision.id);
-    }
-    if (chaseDate) {
-      await replaceLinkedReminders(
-        context,
-        connection,
-        caseId,
-        { linkedType: 'letter', linkedId: letterId },
-        [
-          {
-            title: `Chase your ${getLetterTitle(draft.templateKey).toLowerCase()}`,
-            at: toTimestamp(chaseDate, CHASE_REMINDER_TIME),
-            alertMinutesBefore: 0,
-          },
-        ],
-      );
-    }
-  });
-  await reconcileNotifications(context, { requestPermission: chaseDate !== null });
 }
 
 export async function deleteLetter(context, caseId, letterId) {

@@ -7,6 +7,7 @@ import {
   getLetterState,
   resolveOutdatedBody,
   saveLetterBody,
+  saveLetterDetails,
   startLetter,
 } from '../../src/services/letterDraftService.js';
 import { saveProfile } from '../../src/services/profileService.js';
@@ -122,6 +123,55 @@ test('the profile reference is used when the case has none', async () => {
   const letterId = await startLetter(context, caseId, { templateKey: 'complaint' });
 
   expect((await getLetter(context, caseId, letterId)).fields.reference).toBe('QQ123456C');
+});
+
+test("a case without a reference reuses its last letter's", async () => {
+  const fixture = await createLetterContext({ serviceRef: '' });
+  const { id, fields } = await addCompleteDraft(fixture, 'complaint');
+  await saveLetterDetails(fixture.context, fixture.caseId, id, { ...fields, reference: '121999' });
+
+  const letter = await addCompleteDraft(fixture, 'arrearsQuery');
+
+  expect(letter.fields.reference).toBe('121999');
+});
+
+test('a shared-care letter without night records quotes no count', async () => {
+  const { body } = await addCompleteDraft(await createLetterContext(), 'sharedCareCover');
+
+  expect(body).not.toContain('0 nights');
+});
+
+describe("an arrears query's figures", () => {
+  function composeArrearsQuery(payments) {
+    return composeLetterBody(
+      { templateKey: 'arrearsQuery', fields: { sender: TEST_PROFILE, answers: {} } },
+      {
+        role: 'payer',
+        childNames: ['Ava'],
+        payments: {
+          ledger: [],
+          openingBalancePence: 0,
+          totalDuePence: 160_000,
+          totalPaidPence: 0,
+          closingBalancePence: 160_000,
+          dueOnLastDayPence: 0,
+          ...payments,
+        },
+      },
+    );
+  }
+
+  test('name the arrears brought forward', () => {
+    expect(
+      composeArrearsQuery({ ledger: [{ type: 'openingBalance', duePence: 120_000 }] }),
+    ).toContain('Total due: £1,600.00, including £1,200.00 of arrears brought forward');
+  });
+
+  test('separate an amount that is not yet overdue', () => {
+    expect(composeArrearsQuery({ dueOnLastDayPence: 40_000 })).toContain(
+      '£1,600.00 owing, of which £400.00 only fell due that day',
+    );
+  });
 });
 
 test.each(Object.keys(LETTER_TEMPLATES))(

@@ -4,6 +4,7 @@ import {
   startLetter,
 } from '../../src/services/letterDraftService.js';
 import { saveProfile } from '../../src/services/profileService.js';
+import { addDocument, DECISION_FIELDS } from './documentFixtures.js';
 import { createContextWithCase } from './testContext.js';
 
 export const TEST_PROFILE = {
@@ -44,4 +45,29 @@ export async function saveAnswers({ context, caseId }, letterId, answers) {
 export async function addCompleteDraft(fixture, templateKey, answers) {
   const letterId = await startLetter(fixture.context, fixture.caseId, { templateKey });
   return saveAnswers(fixture, letterId, { ...COMPLETE_ANSWERS[templateKey], ...answers });
+}
+
+export async function createDraftFixture(templateKey = 'complaint', answers = {}) {
+  const fixture = await createLetterContext();
+  const letter = await addCompleteDraft(fixture, templateKey, answers);
+  return { ...fixture, letter, letterArguments: [fixture.context, fixture.caseId, letter.id] };
+}
+
+/** A decision of DECISION_FIELDS and `decisionFields`, with a draft that challenges it. */
+export async function createChallengeFixture(decisionFields) {
+  const fixture = await createLetterContext();
+  const { context, caseId } = fixture;
+  const documentId = await addDocument(fixture, { ...DECISION_FIELDS, ...decisionFields });
+  const letterId = await startLetter(context, caseId, {
+    templateKey: 'reconsideration',
+    documentId,
+  });
+  await saveAnswers(fixture, letterId, { reasons: 'The income is wrong.' });
+  return {
+    ...fixture,
+    documentId,
+    letterId,
+    decisionArguments: [context, caseId, documentId],
+    letterArguments: [context, caseId, letterId],
+  };
 }

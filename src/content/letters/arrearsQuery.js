@@ -1,5 +1,5 @@
 import { addMonthsToDay, formatLongDay } from '../../domain/dates.js';
-import { formatPence } from '../../domain/money.js';
+import { formatPence, sumPence } from '../../domain/money.js';
 import {
   describeEnclosures,
   EVIDENCE_QUESTION,
@@ -15,6 +15,24 @@ function describeBalance(balancePence) {
   return `${formatPence(Math.abs(balancePence))} ${balancePence > 0 ? 'owing' : 'paid in advance or overpaid'}`;
 }
 
+function describeTotalDue({ totalDuePence, ledger }) {
+  const earlierArrearsPence = sumPence(
+    ledger.filter(({ type }) => type === 'openingBalance'),
+    'duePence',
+  );
+  return earlierArrearsPence > 0
+    ? `${formatPence(totalDuePence)}, including ${formatPence(earlierArrearsPence)} of arrears brought forward`
+    : formatPence(totalDuePence);
+}
+
+// An amount due on the period's last day is in the balance, but is not yet in arrears.
+function describeClosingBalance({ closingBalancePence, dueOnLastDayPence }) {
+  const notOverduePence = Math.min(dueOnLastDayPence, closingBalancePence);
+  return notOverduePence > 0
+    ? `${describeBalance(closingBalancePence)}, of which ${formatPence(notOverduePence)} only fell due that day`
+    : describeBalance(closingBalancePence);
+}
+
 function describeFigures({ role, payments }) {
   if (!payments) {
     return null;
@@ -23,9 +41,9 @@ function describeFigures({ role, payments }) {
     'My own records for that period show:',
     formatBullets([
       `Balance at the start: ${describeBalance(payments.openingBalancePence)}`,
-      `Total due: ${formatPence(payments.totalDuePence)}`,
+      `Total due: ${describeTotalDue(payments)}`,
       `Total I ${role === 'payer' ? 'paid' : 'received'}: ${formatPence(payments.totalPaidPence)}`,
-      `Balance at the end: ${describeBalance(payments.closingBalancePence)}`,
+      `Balance at the end: ${describeClosingBalance(payments)}`,
     ]),
   );
 }
@@ -82,7 +100,9 @@ export const ARREARS_QUERY = {
       'Please:',
       formatSteps([
         'Send me a full breakdown for that period, showing each amount due, each payment, and every fee and adjustment, with their dates.',
-        'Explain any difference between your balance and my records.',
+        facts.payments
+          ? 'Explain any difference between your balance and my records.'
+          : 'Explain how you arrived at the balance.',
         FINAL_REQUESTS[facts.role],
       ]),
     ),

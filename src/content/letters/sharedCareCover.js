@@ -18,14 +18,15 @@ function describeNights({ role, sharedCare }) {
   if (!sharedCare) {
     return [];
   }
-  const { startDate, endDate, children, coversFullYear } = sharedCare;
+  const { startDate, endDate, children, coversFullYear, firstRecordedDate } = sharedCare;
   const parent = role === 'payer' ? 'me' : 'the paying parent';
   return [
     introduceText(
       `My records show these overnight stays with ${parent} in the 365 days from ${formatLongDay(startDate)} to ${formatLongDay(endDate)}:`,
       formatBullets(children.map(describeChild)),
     ),
-    !coversFullYear && 'My records do not cover the whole of that period.',
+    !coversFullYear &&
+      `My records begin on ${formatLongDay(firstRecordedDate)}, so they do not cover the whole of that period.`,
   ];
 }
 
@@ -41,7 +42,7 @@ export const SHARED_CARE_COVER = {
       name: 'periodTo',
       type: 'pastDate',
       label: 'Count the 365 days up to',
-      hint: "Each child's total comes from Nights.",
+      hint: "Each child's total comes from Nights. A planned night counts once you confirm it.",
       requiredMessage: 'Choose the last day to count.',
     },
     {

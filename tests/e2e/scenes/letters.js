@@ -1,11 +1,14 @@
 import {
   fillField,
   getButton,
+  getControl,
   openTabs,
   pickDate,
   pressButton,
   completeFirstRun,
 } from '../support/preview.js';
+
+const LONG_NAME = 'Alexandria Featherstonehaugh-Cholmondeley of Llanfairpwllgwyngyll';
 
 export const SCENES = [
   {
@@ -21,6 +24,16 @@ export const SCENES = [
       await pickDate(page, 'Date on the decision letter', '2026-11-02');
       await pressButton(page, 'Read the letter');
       await captureScreen('letter-late-with-errors');
+      await getControl(page, 'textbox', 'Your address').scrollIntoViewIfNeeded();
+      await captureScreen('letter-sender');
+      await pressButton(page, 'Back');
+      await openTabs(page, 'Settings');
+      await pressButton(page, /^Your details/);
+      await captureScreen('profile');
+      await fillField(page, 'Your full name', LONG_NAME);
+      await fillField(page, 'Email', 'alex.example.com');
+      await pressButton(page, 'Save');
+      await captureScreen('profile-errors');
     },
   },
   {
@@ -48,6 +61,38 @@ export const SCENES = [
       await pressButton(page, 'Save');
       await page.getByText('Sent on').waitFor();
       await captureScreen('letter-sent');
+      await pressButton(page, 'Move back to drafts');
+      await captureScreen('letter-mark-unsent');
+    },
+  },
+  {
+    name: 'editing a complaint',
+    setup: { demoCase: { role: 'receiver' } },
+    async visitScreens(page, captureScreen) {
+      await openTabs(page, 'Case', 'Letters');
+      await pressButton(page, 'Write a letter');
+      await pressButton(page, /^Complaint, Delay/);
+      await pressButton(page, 'Add a call from your log');
+      await captureScreen('letter-quote-call');
+      await pressButton(page, /\d\d:\d\d/);
+      await fillField(page, 'How has it affected you?', 'I am owed £100,000.00.');
+      await fillField(page, 'What would put it right?', 'An apology.');
+      await pressButton(page, 'Read the letter');
+      await fillField(page, 'Letter text', 'Dear Sir or Madam,\n\nI am owed £100,000.00.');
+      await pressButton(page, 'Change your answers or address');
+      await fillField(page, 'Your full name', LONG_NAME);
+      await pressButton(page, 'Read the letter');
+      await getButton(page, 'Keep my text').waitFor();
+      await captureScreen('letter-outdated');
+    },
+  },
+  {
+    name: 'letters with an expired plan',
+    setup: { demoCase: { role: 'receiver', planState: 'expired' } },
+    async visitScreens(page, captureScreen) {
+      await openTabs(page, 'Case', 'Letters');
+      await pressButton(page, /^Arrears query,/);
+      await captureScreen('letter-read-only');
     },
   },
 ];

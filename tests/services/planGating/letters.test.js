@@ -4,8 +4,9 @@ import {
   saveLetterDetails,
   startLetter,
 } from '../../../src/services/letterDraftService.js';
-import { deleteLetter, exportLetter, markLetterSent } from '../../../src/services/letterService.js';
+import { deleteLetter, exportLetter } from '../../../src/services/letterService.js';
 import { saveProfile } from '../../../src/services/profileService.js';
+import { markLetterSent, markLetterUnsent } from '../../../src/services/sentLetterService.js';
 import { describePlanGating } from '../../support/describePlanGating.js';
 import { addCompleteDraft, TEST_PROFILE } from '../../support/letterFixtures.js';
 import { TEST_TODAY } from '../../support/testContext.js';
@@ -15,6 +16,7 @@ const DRAFT_OPERATIONS = [
   [saveLetterBody, () => 'My own words'],
   [resolveOutdatedBody, () => ({ replacesBody: true })],
   [markLetterSent, () => ({ sentDate: TEST_TODAY, chaseDate: null })],
+  [markLetterUnsent, () => undefined],
   [exportLetter, () => undefined],
   [deleteLetter, () => undefined],
 ];

@@ -54,6 +54,11 @@ export function DocumentFields({ form }) {
         name="kind"
         component={ChipField}
         label="What is it?"
+        hint={
+          isDecision
+            ? null
+            : 'If it sets or changes the amount, choose Decision to see your deadline.'
+        }
         options={createOptions(DOCUMENT_KIND_LABELS)}
       />
       <FormField

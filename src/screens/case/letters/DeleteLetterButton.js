@@ -1,11 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../../components/common/IconButton.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
+import { getChallengedDecision } from '../../../domain/letterDecision.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { deleteLetter } from '../../../services/letterService.js';
+
+function getDeletionMessage({ status, fields }) {
+  if (status === 'draft') {
+    return "This can't be undone.";
+  }
+  const deadlineText = getChallengedDecision(fields)
+    ? " If you never sent it, move it back to drafts first, so that the decision's deadline comes back."
+    : '';
+  return `Any reminder to chase it goes too. This can't be undone.${deadlineText}`;
+}
 
 export function DeleteLetterButton({ letter }) {
   const context = useServiceContext();
@@ -14,14 +25,10 @@ export function DeleteLetterButton({ letter }) {
   const toast = useToast();
   const { canEdit } = usePlanAccess();
   const deletion = useAction(async () => {
-    const message =
-      letter.status === 'draft'
-        ? "This can't be undone."
-        : "Any reminder to chase it goes too. This can't be undone.";
     if (
       await confirm({
         title: 'Delete this letter?',
-        message,
+        message: getDeletionMessage(letter),
         confirmLabel: 'Delete',
         isDestructive: true,
       })

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { useToday } from '../../../context/ServiceContext.js';
 import { formatDay } from '../../../domain/dates.js';
-import { getReconsiderationDeadline } from '../../../domain/letterDeadline.js';
+import { getReconsiderationDeadline } from '../../../domain/letterDecision.js';
 
-/** Renders nothing for a letter without a decision date. */
-export function LetterDeadlineNotice({ fields }) {
+/** Renders nothing for a letter without a decision date. `lateActions` join a late notice. */
+export function LetterDeadlineNotice({ fields, lateActions = [] }) {
   const navigation = useNavigation();
   const today = useToday();
   const deadlineDate = getReconsiderationDeadline(fields);
@@ -24,6 +24,7 @@ export function LetterDeadlineNotice({ fields }) {
             label: 'Read about late requests',
             onPress: () => navigation.navigate('Article', { articleId: 'late-reconsideration' }),
           },
+          ...lateActions,
         ]}
       />
     );

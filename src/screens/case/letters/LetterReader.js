@@ -1,17 +1,17 @@
 import { Card } from '../../../components/cards/Card.js';
 import { AppText } from '../../../components/common/AppText.js';
 import { Button } from '../../../components/common/Button.js';
-import { MessageBox } from '../../../components/common/MessageBox.js';
 import { Screen } from '../../../components/layout/Screen.js';
 import { ReadOnlyBanner } from '../../../components/plan/ReadOnlyBanner.js';
 import { LETTER_TEMPLATES } from '../../../content/letters/index.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { formatDay, formatLongDay } from '../../../domain/dates.js';
+import { formatLongDay } from '../../../domain/dates.js';
 import { listContactLines } from '../../../domain/profileSchema.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { exportLetter } from '../../../services/letterService.js';
 import { DeleteLetterButton } from './DeleteLetterButton.js';
+import { SentNotice } from './SentNotice.js';
 
 /** A sent letter, or a draft that was opened without a current plan. */
 export function LetterReader({ letter, openStep }) {
@@ -37,7 +37,7 @@ export function LetterReader({ letter, openStep }) {
       headerAction={<DeleteLetterButton letter={letter} />}
       footer={canEdit ? footer : <ReadOnlyBanner />}
     >
-      {isSent && <MessageBox tone="success" title={`Sent on ${formatDay(letter.sentDate)}`} />}
+      {isSent && <SentNotice letter={letter} onUnsent={() => openStep('text')} />}
       <Card>
         <AppText variant="secondary" align="right">
           {[sender.fullName, ...listContactLines(sender)].join('\n')}

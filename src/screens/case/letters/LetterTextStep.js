@@ -48,10 +48,18 @@ export function LetterTextStep({ letter, isOutdated, openStep }) {
 
   const sharing = useAction(async () => {
     await autosave.flushSave();
-    await exportLetter(context, caseId, letterId);
+    try {
+      await exportLetter(context, caseId, letterId);
+    } catch (error) {
+      // The time limit may have passed since the questions were answered, which adds a question.
+      if (error.details?.fieldErrors?.['answers.lateReason']) {
+        await openStep('details');
+      }
+      throw error;
+    }
   });
 
-  async function resolveOutdated(replacesBody) {
+  async function refreshBody({ replacesBody }) {
     if (replacesBody && isBodyEdited({ ...letter, body }) && !(await confirm(REWRITE_QUESTION))) {
       return;
     }
@@ -66,12 +74,7 @@ export function LetterTextStep({ letter, isOutdated, openStep }) {
         variant="secondary"
         onPress={() => afterSave.run(() => setIsMarkingSent(true))}
       />
-      <Button
-        label="Share PDF"
-        icon="share-outline"
-        isBusy={sharing.isRunning}
-        onPress={sharing.run}
-      />
+      <Button label="Share PDF" isBusy={sharing.isRunning} onPress={sharing.run} />
     </ButtonRow>
   );
 
@@ -89,8 +92,14 @@ export function LetterTextStep({ letter, isOutdated, openStep }) {
           title="This text may be out of date"
           message="Your details or records have changed since it was written."
           actions={[
-            { label: 'Update the text', onPress: () => afterSave.run(() => resolveOutdated(true)) },
-            { label: 'Keep my text', onPress: () => afterSave.run(() => resolveOutdated(false)) },
+            {
+              label: 'Update the text',
+              onPress: () => afterSave.run(() => refreshBody({ replacesBody: true })),
+            },
+            {
+              label: 'Keep my text',
+              onPress: () => afterSave.run(() => refreshBody({ replacesBody: false })),
+            },
           ]}
         />
       )}
@@ -110,6 +119,15 @@ export function LetterTextStep({ letter, isOutdated, openStep }) {
         error={autosave.error && getErrorMessage(autosave.error)}
         hint="Saved as you type. The PDF adds the addresses, date and reference. Keep proof of posting."
       />
+      {canEdit && !isOutdated && isBodyEdited({ ...letter, body }) && (
+        <Button
+          label="Go back to the suggested wording"
+          icon="arrow-undo"
+          variant="plain"
+          isCompact
+          onPress={() => afterSave.run(() => refreshBody({ replacesBody: true }))}
+        />
+      )}
       {isMarkingSent && (
         <MarkSentSheet
           letter={letter}

@@ -6,10 +6,12 @@ import { DateField } from '../../../components/forms/DateField.js';
 import { SwitchRow } from '../../../components/forms/SwitchRow.js';
 import { Sheet } from '../../../components/overlays/Sheet.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
-import { getDefaultChaseDate } from '../../../domain/letters.js';
+import { addDaysToDay } from '../../../domain/dates.js';
+import { getChallengedDecision } from '../../../domain/letterDecision.js';
+import { getDefaultChaseDate, getEarliestSentDate } from '../../../domain/letters.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useToast } from '../../../hooks/useToast.js';
-import { markLetterSent } from '../../../services/letterService.js';
+import { markLetterSent } from '../../../services/sentLetterService.js';
 
 export function MarkSentSheet({ letter, onSent, onClose }) {
   const context = useServiceContext();
@@ -33,8 +35,18 @@ export function MarkSentSheet({ letter, onSent, onClose }) {
       onClose={onClose}
       footer={<Button label="Save" isBusy={saving.isRunning} onPress={saving.run} />}
     >
-      <AppText color="textSecondary">The letter is then kept exactly as you sent it.</AppText>
-      <DateField label="Date sent" value={sentDate} onChange={setSentDate} maximumDay={today} />
+      <AppText color="textSecondary">
+        {getChallengedDecision(letter.fields)
+          ? "Do this once it has gone. It ends the decision's countdown and reminders, and keeps the letter as you sent it."
+          : 'Do this once it has gone. The letter is then kept as you sent it.'}
+      </AppText>
+      <DateField
+        label="Date sent"
+        value={sentDate}
+        onChange={setSentDate}
+        minimumDay={getEarliestSentDate(letter)}
+        maximumDay={today}
+      />
       <RowGroup>
         <SwitchRow
           icon="alarm"
@@ -48,7 +60,7 @@ export function MarkSentSheet({ letter, onSent, onClose }) {
           label="Chase on"
           value={chaseDate}
           onChange={setChosenChaseDate}
-          minimumDay={today}
+          minimumDay={addDaysToDay(today, 1)}
         />
       )}
     </Sheet>

@@ -36,6 +36,17 @@ function DecisionSheet({ decisions, onChoose, onClose }) {
   );
 }
 
+// A draft leads here through its guidance link, and two editors would overwrite each other's text.
+function openEditor(navigation, letterId) {
+  const { routes } = navigation.getState();
+  const editorIndex = routes.findIndex(({ params }) => params?.letterId === letterId);
+  if (editorIndex === -1) {
+    navigation.replace('LetterEditor', { letterId });
+  } else {
+    navigation.pop(routes.length - 1 - editorIndex);
+  }
+}
+
 /** With a `templateKey` param it goes straight on to that template's draft. */
 export function NewLetterScreen({ navigation, route }) {
   const context = useServiceContext();
@@ -49,9 +60,7 @@ export function NewLetterScreen({ navigation, route }) {
     const candidates = needsDecision ? await listChallengeableDecisions(context, caseId) : [];
     setDecisions(candidates);
     if (candidates.length === 0) {
-      navigation.replace('LetterEditor', {
-        letterId: await startLetter(context, caseId, { templateKey, documentId }),
-      });
+      openEditor(navigation, await startLetter(context, caseId, { templateKey, documentId }));
     }
   });
 
