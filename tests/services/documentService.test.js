@@ -189,6 +189,7 @@ describe('listing', () => {
     ['no filter, newest first', {}, ['School letter', 'Annual review decision']],
     ['a kind', { kind: 'decision' }, ['Annual review decision']],
     ['words across title and note', { searchText: 'ATTENDANCE school' }, ['School letter']],
+    ['a word typed with an accent', { searchText: 'SCHÔOL' }, ['School letter']],
     ['a literal percent sign', { searchText: '%' }, ['School letter']],
     ['a kind and text together', { kind: 'decision', searchText: 'school' }, []],
   ])('matches %s', async (description, filter, expectedTitles) => {

@@ -1,4 +1,5 @@
 import { createCaseRepository } from '../createCaseRepository.js';
+import { createSearchCondition } from '../createSearchCondition.js';
 
 const repository = createCaseRepository({
   tableName: 'documents',
@@ -28,11 +29,10 @@ async function findDocument(connection, caseId, documentId) {
 
 /** Newest first. Every word of `searchText` must occur in the title or the note. */
 function searchDocuments(connection, caseId, { kind = null, searchText = '' }, limit) {
+  const search = createSearchCondition(['title', 'note'], searchText);
   return repository.listRecords(connection, caseId, {
-    where: `(? IS NULL OR kind = ?) AND NOT EXISTS (
-      SELECT 1 FROM json_each(?)
-      WHERE instr(lower(title || ' ' || coalesce(note, '')), lower(value)) = 0)`,
-    parameters: [kind, kind, JSON.stringify(searchText.match(/\S+/g) ?? [])],
+    where: `(? IS NULL OR kind = ?) AND ${search.where}`,
+    parameters: [kind, kind, ...search.parameters],
     order: 'documentDate DESC, createdAt DESC',
     limit,
   });
