@@ -7,7 +7,7 @@ export function BackupFileRow({ name, sizeBytes }) {
     <RowGroup>
       <ListRow
         icon="document-lock"
-        title={`Encrypted backup, ${formatFileSize(sizeBytes)}`}
+        title={`Encrypted · ${formatFileSize(sizeBytes)}`}
         subtitle={name}
       />
     </RowGroup>
