@@ -11,7 +11,7 @@ export const SUPPORT_CATEGORIES = {
   abuse: { label: 'Domestic abuse', icon: 'shield-checkmark', tone: 'highlight' },
   money: { label: 'Money', icon: 'wallet', tone: 'brand' },
   wellbeing: { label: 'Wellbeing', icon: 'heart', tone: 'brand' },
-  legal: { label: 'Legal', icon: 'scale', tone: 'brand' },
+  legal: { label: 'Legal', icon: 'library', tone: 'brand' },
   official: { label: 'Official', icon: 'business', tone: 'brand' },
 };
 

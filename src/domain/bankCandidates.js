@@ -44,17 +44,21 @@ export function findCounterparty(description) {
 }
 
 /** The occurrence number keeps two identical transfers on one day apart, in every file. */
-function createCandidates(transactions) {
+function* createCandidates(transactions, importedKeys) {
   const occurrenceCounts = new Map();
-  return transactions.map(({ date, description, amountPence: signedPence }) => {
+  const candidates = [];
+  for (const { date, description, amountPence: signedPence } of transactions) {
     const reference = removeNumbers(description.slice(0, MAX_NAME_LENGTH));
     const counterparty = findCounterparty(reference);
     const amountPence = Math.abs(signedPence);
     const identity = `${date}|${amountPence}|${counterparty.toUpperCase()}`;
     occurrenceCounts.set(identity, (occurrenceCounts.get(identity) ?? 0) + 1);
     const importKey = `${identity}|${occurrenceCounts.get(identity)}`;
-    return { importKey, date, amountPence, reference, counterparty };
-  });
+    const isImported = importedKeys.has(importKey);
+    candidates.push({ importKey, date, amountPence, reference, counterparty, isImported });
+    yield candidates.length / transactions.length;
+  }
+  return candidates;
 }
 
 /** Groups with an amount that equals one of `amountsDuePence` come first, then the largest. */
@@ -74,10 +78,10 @@ function createGroups(candidates, amountsDuePence) {
 }
 
 /**
- * Keeps the money that goes out for a payer, or comes in for a receiver, and groups it by payee or
- * payer. A row's `isImported` is true when one of `receipts` already holds it.
+ * An incremental task. Keeps the money that goes out for a payer, or comes in for a receiver, and
+ * groups it by payee or payer. A row's `isImported` is true when one of `receipts` already holds it.
  */
-export function groupBankTransactions(statement, { role, today, payments, receipts }) {
+export function* groupBankTransactions(statement, { role, today, payments, receipts }) {
   const transactions = statement.transactions
     .filter(({ date }) => date <= today)
     .sort(compareByDate);
@@ -92,10 +96,7 @@ export function groupBankTransactions(statement, { role, today, payments, receip
     });
   }
   const importedKeys = new Set(receipts.map(({ importKey }) => importKey));
-  const candidates = createCandidates(eligibleTransactions).map((candidate) => ({
-    ...candidate,
-    isImported: importedKeys.has(candidate.importKey),
-  }));
+  const candidates = yield* createCandidates(eligibleTransactions, importedKeys);
   return {
     groups: createGroups(candidates, new Set(payments.map(({ amountDuePence }) => amountDuePence))),
     firstDay: transactions[0].date,

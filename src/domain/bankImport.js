@@ -1,16 +1,31 @@
 import { compareByDate, isPastDue, summarizeArrears, summarizePayments } from './arrears.js';
-import { allocateBankRows, findRecordedTransfers, MAX_EARLY_DAY_COUNT } from './bankMatching.js';
+import { findUnconfirmedTransfers, findRecordedTransfers } from './bankDuplicates.js';
+import { allocateBankRows, MAX_EARLY_DAY_COUNT } from './bankMatching.js';
+import {
+  addBankRows,
+  confirmRecordedReceipts,
+  findDisplacedTransfers,
+  removeTransfers,
+} from './bankReceipts.js';
 import { addDaysToDay, addMonthsToDay, countDaysBetween } from './dates.js';
 import { sumPence } from './money.js';
 import { addPayments, markPaymentsPaid } from './paymentEdits.js';
 
-/** The new past amounts due about which a statement from `firstDay` to `lastDay` says nothing. */
-function findUncoveredPayments(scheduledPayments, { firstDay, lastDay }, today) {
-  const fromDay = addDaysToDay(firstDay, -MAX_EARLY_DAY_COUNT);
-  const toDay = addDaysToDay(lastDay, MAX_EARLY_DAY_COUNT - 1);
-  return scheduledPayments.filter(
-    (payment) =>
-      isPastDue(payment, today) && (payment.dueDate < fromDay || payment.dueDate > toDay),
+/**
+ * Returns the IDs of the new past amounts due about which the statement says nothing: those outside
+ * its dates, unless one of `rows` pays them late or early.
+ */
+function findUncoveredIds(rows, { scheduledPayments = [], firstDay, lastDay }, scope) {
+  const startIndex = scheduledPayments.findLastIndex(({ dueDate }) => dueDate <= firstDay);
+  const payments = scheduledPayments.slice(Math.max(0, startIndex));
+  const partsByRow = allocateBankRows(rows, { payments, receipts: [] }, scope);
+  const paidIds = new Set([...partsByRow.values()].map(([firstPart]) => firstPart?.payment.id));
+  const isCovered = ({ id, dueDate }) =>
+    paidIds.has(id) || (dueDate >= firstDay && dueDate <= lastDay);
+  return new Set(
+    scheduledPayments
+      .filter((payment) => isPastDue(payment, scope.today) && !isCovered(payment))
+      .map(({ id }) => id),
   );
 }
 
@@ -26,31 +41,35 @@ function addScheduledPayments(
     : scheduledRecords;
 }
 
-function getImportedFields({ date, importKey }) {
-  return { date, importKey, entrySource: 'bankImport' };
+/** Leaves out the rows from before the first amount due, which are not saved. */
+function listPayableRows(rows, [firstPayment]) {
+  const fromDay = firstPayment && addDaysToDay(firstPayment.dueDate, -MAX_EARLY_DAY_COUNT);
+  return rows.filter(({ date }) => date >= fromDay);
 }
 
-/** The bank's date replaces the one that was typed or assumed. */
-function confirmRecordedReceipts(receipts, transfersByRow) {
-  const rowsByTransferId = new Map([...transfersByRow].map(([row, { id }]) => [id, row]));
-  return receipts.map((receipt) => {
-    const row = rowsByTransferId.get(receipt.transferId ?? receipt.id);
-    return row
-      ? { ...receipt, ...getImportedFields(row), reference: receipt.reference ?? row.reference }
-      : receipt;
-  });
-}
-
-function createImportedReceipts(row, parts, generateId) {
-  const transferId = parts.length > 1 ? generateId() : null;
-  return parts.map(({ payment, amountPence }) => ({
-    ...getImportedFields(row),
-    id: generateId(),
-    paymentId: payment.id,
-    amountPence,
-    reference: row.reference || null,
-    transferId,
-  }));
+/** Splits the ticked rows into those that stored transfers record, and `newRows`. */
+function matchStoredReceipts(rows, storedRecords, request) {
+  const separateKeys = new Set(request.separateKeys);
+  const replacedIds = new Set(request.replacedIds);
+  const records = addPayments(storedRecords, request.scheduledPayments ?? []);
+  const transfersByRow = findRecordedTransfers(
+    rows.filter(({ importKey }) => !separateKeys.has(importKey)),
+    records,
+    request,
+  );
+  const newRows = rows.filter((row) => !transfersByRow.has(row));
+  const confirmedReceipts = confirmRecordedReceipts(records.receipts, transfersByRow);
+  const unmatchedRows = listPayableRows(newRows, records.payments).filter(
+    ({ importKey }) => !separateKeys.has(importKey),
+  );
+  const unconfirmedTransfers = findUnconfirmedTransfers(
+    unmatchedRows,
+    { ...records, receipts: confirmedReceipts },
+    request,
+  );
+  const replacedTransfers = unconfirmedTransfers.filter(({ id }) => replacedIds.has(id));
+  const receipts = removeTransfers(confirmedReceipts, replacedTransfers);
+  return { transfersByRow, newRows, unconfirmedTransfers, receipts };
 }
 
 function classifyParts(row, parts) {
@@ -86,37 +105,37 @@ function countRowsAfterSchedule(rows, payments) {
  *
  * `request` is the result of `selectStatementRows`, with:
  * - `separateKeys`: the rows that the user says are not the recorded receipt they resemble.
+ * - `replacedIds`: the `unconfirmedTransfers` that the user chose to remove.
  * - `scheduledPayments`: new amounts due that are saved with the import.
  * - `uncoveredStatus`: `paid`, `unpaid` or `omitted`, for those outside the statement's dates.
  */
 export function planBankImport(storedRecords, request, scope) {
   const { scheduledPayments = [], uncoveredStatus } = request;
-  const separateKeys = new Set(request.separateKeys);
   const importedKeys = new Set(storedRecords.receipts.map(({ importKey }) => importKey));
   const rows = request.rows
     .filter(({ importKey }) => !importedKeys.has(importKey))
     .sort(compareByDate);
 
-  const transfersByRow = findRecordedTransfers(
-    rows.filter(({ importKey }) => !separateKeys.has(importKey)),
-    addPayments(storedRecords, scheduledPayments),
-    request,
-  );
-  const uncoveredIds = new Set(
-    findUncoveredPayments(scheduledPayments, request, scope.today).map(({ id }) => id),
-  );
-  const { payments, receipts } = addScheduledPayments(
-    { ...storedRecords, receipts: confirmRecordedReceipts(storedRecords.receipts, transfersByRow) },
+  const match = matchStoredReceipts(rows, storedRecords, request);
+  const { transfersByRow, newRows, unconfirmedTransfers } = match;
+  const uncoveredIds = findUncoveredIds(newRows, request, scope);
+  const scheduledRecords = addScheduledPayments(
+    { ...storedRecords, receipts: match.receipts },
     { scheduledPayments, uncoveredIds, uncoveredStatus },
     scope,
   );
-  const newRows = rows.filter((row) => !transfersByRow.has(row));
-  const partsByRow = allocateBankRows(newRows, { payments, receipts }, scope);
-  const importedReceipts = newRows.flatMap((row) =>
-    createImportedReceipts(row, partsByRow.get(row), scope.generateId),
+  const { payments } = scheduledRecords;
+  const displacedTransfers = findDisplacedTransfers(listPayableRows(newRows, payments), {
+    payments,
+    receipts: removeTransfers(storedRecords.receipts, [...transfersByRow.values()]),
+  });
+  const { receipts, partsByRow } = addBankRows(
+    scheduledRecords,
+    { rows: newRows, displacedTransfers },
+    scope,
   );
 
-  const records = { payments, receipts: [...receipts, ...importedReceipts] };
+  const records = { payments, receipts };
   const lines = rows.map((row) =>
     transfersByRow.has(row)
       ? { ...row, outcome: 'recorded', recordedDate: transfersByRow.get(row).date, parts: [] }
@@ -126,8 +145,12 @@ export function planBankImport(storedRecords, request, scope) {
   return {
     records,
     lines,
+    unconfirmedTransfers,
     totals: summarizeArrears(summarizePayments(records, scope.today)),
-    addedCreditPence: sumPence([...partsByRow.values()].flat(), 'creditPence'),
+    addedCreditPence: sumPence(
+      lines.flatMap(({ parts }) => parts),
+      'creditPence',
+    ),
     importedCount: lines.length - unmatchedCount,
     unmatchedCount,
     uncoveredCount: uncoveredIds.size,

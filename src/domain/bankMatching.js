@@ -1,27 +1,27 @@
 // Decides which amounts due each ticked bank transaction pays.
-import { compareByDate, listTransfers, summarizePayments } from './arrears.js';
+import { compareByDate, summarizePayments } from './arrears.js';
 import { isFeeDifference } from './collectFee.js';
 import { addDaysToDay, countDaysBetween } from './dates.js';
 import { groupBy } from './groupBy.js';
 
 // A weekend or bank holiday moves a transfer by up to three days, which is under half a week.
 const NEARBY_DAY_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
+export const MAX_NEARBY_DAY_COUNT = NEARBY_DAY_OFFSETS.at(-1);
 export const MAX_EARLY_DAY_COUNT = 7;
-const MAX_SAME_PERIOD_DAY_COUNT = 27;
 
 /** Pairs each row with at most one dated target, nearest dates first. Returns a Map by row. */
-function pairNearbyItems(rows, targets, canPair) {
-  const targetsByDate = groupBy(targets, ({ date }) => date);
+export function pairNearbyItems(rows, targets, canPair) {
+  const rowsByDate = groupBy(rows, ({ date }) => date);
   const pairs = new Map();
-  const pairedTargets = new Set();
+  const unpairedTargets = new Set(targets);
   for (const dayOffset of NEARBY_DAY_OFFSETS) {
-    for (const row of rows.filter((unpairedRow) => !pairs.has(unpairedRow))) {
-      const target = targetsByDate
-        .get(addDaysToDay(row.date, dayOffset))
-        ?.find((candidate) => !pairedTargets.has(candidate) && canPair(row, candidate));
-      if (target) {
+    for (const target of unpairedTargets) {
+      const row = rowsByDate
+        .get(addDaysToDay(target.date, -dayOffset))
+        ?.find((candidate) => !pairs.has(candidate) && canPair(candidate, target));
+      if (row) {
         pairs.set(row, target);
-        pairedTargets.add(target);
+        unpairedTargets.delete(target);
       }
     }
   }
@@ -29,7 +29,7 @@ function pairNearbyItems(rows, targets, canPair) {
 }
 
 /** Maps each of the date-ordered `rows` to the index of the latest payment due by then, or -1. */
-function findCurrentIndexes(rows, payments) {
+export function findCurrentIndexes(rows, payments) {
   let index = -1;
   return new Map(
     rows.map((row) => {
@@ -41,48 +41,12 @@ function findCurrentIndexes(rows, payments) {
   );
 }
 
-function isSameTransfer(row, transfer) {
-  return (
-    row.amountPence === transfer.amountPence && (!transfer.importKey || transfer.date === row.date)
-  );
-}
-
-/** A receipt dated before the statement starts could be a real, earlier transfer. */
-function isSameTransferRedated(row, transfer, firstDay) {
-  return (
-    isSameTransfer(row, transfer) &&
-    (transfer.entrySource === 'pattern' || transfer.date >= firstDay) &&
-    Math.abs(countDaysBetween(transfer.date, row.date)) <= MAX_SAME_PERIOD_DAY_COUNT
-  );
-}
-
-/**
- * Returns a Map from each row to the stored transfer that already records it: one of the same
- * amount, either within three days or against the payment that was due at the time.
- */
-export function findRecordedTransfers(
-  rows,
-  { payments, receipts },
-  { alreadyImportedKeys, firstDay },
-) {
-  // These transfers are other rows of the same statement, so they are different money.
-  const statementKeys = new Set(alreadyImportedKeys);
-  const transfers = listTransfers(receipts).filter(
-    ({ importKey }) => !statementKeys.has(importKey),
-  );
-  const pairs = pairNearbyItems(rows, transfers, isSameTransfer);
-  const pairedTransfers = new Set(pairs.values());
-  const transfersByPaymentId = groupBy(transfers, ({ paymentId }) => paymentId);
-  for (const [row, index] of findCurrentIndexes(rows, payments)) {
-    const transfer = transfersByPaymentId
-      .get(payments[index]?.id)
-      ?.find((other) => !pairedTransfers.has(other) && isSameTransferRedated(row, other, firstDay));
-    if (transfer && !pairs.has(row)) {
-      pairs.set(row, transfer);
-      pairedTransfers.add(transfer);
-    }
-  }
-  return pairs;
+/** Returns `nextPayment` when it is due soon enough for `row` to pay it early. */
+export function findEarlyPayment(row, nextPayment) {
+  const isEarly =
+    nextPayment?.kind === 'regular' &&
+    countDaysBetween(row.date, nextPayment.dueDate) <= MAX_EARLY_DAY_COUNT;
+  return isEarly ? nextPayment : undefined;
 }
 
 function isExactAmount(row, slot, role) {
@@ -93,9 +57,12 @@ function isExactAmount(row, slot, role) {
   );
 }
 
+/** With Collect and Pay the fee explains any difference. Otherwise it is a shortfall or a credit. */
 function fillExactSlot(row, slot) {
-  slot.openPence = 0;
-  return [{ payment: slot.payment, amountPence: row.amountPence, creditPence: 0 }];
+  const differencePence = slot.payment.method === 'collect' ? 0 : row.amountPence - slot.openPence;
+  slot.openPence = Math.max(0, -differencePence);
+  const creditPence = Math.max(0, differencePence);
+  return [{ payment: slot.payment, amountPence: row.amountPence, creditPence }];
 }
 
 /** Pays `slots` in order. What is left over is a credit on `creditSlot`. */
@@ -136,10 +103,7 @@ function* iterateSlots({ slots, oldestOpenIndex, currentIndex, earlySlot }) {
 function allocateRow(row, { slots, oldestOpenIndex, currentIndex, role }) {
   const currentSlot = slots[currentIndex];
   const nextSlot = slots[currentIndex + 1];
-  const isEarly =
-    nextSlot?.payment.kind === 'regular' &&
-    countDaysBetween(row.date, nextSlot.date) <= MAX_EARLY_DAY_COUNT;
-  const earlySlot = isEarly ? nextSlot : undefined;
+  const earlySlot = findEarlyPayment(row, nextSlot?.payment) && nextSlot;
   const exactSlot = [currentSlot, earlySlot].find((slot) => slot && isExactAmount(row, slot, role));
   if (exactSlot) {
     return fillExactSlot(row, exactSlot);

@@ -1,5 +1,5 @@
-import Papa from 'papaparse';
 import { countCells, findLabelledColumns, findUnlabelledColumns } from './bankColumns.js';
+import { createRowError, iterateRowChunks, parseFirstRows } from './bankCsv.js';
 import {
   hasDecimalComma,
   isMonthFirstDate,
@@ -7,6 +7,7 @@ import {
   parseStatementDate,
 } from './bankValues.js';
 import { AppError } from './errors.js';
+import { runTaskSynchronously } from './incrementalTask.js';
 import { BYTES_PER_MEGABYTE } from './text.js';
 
 export const MAX_STATEMENT_BYTES = 10 * BYTES_PER_MEGABYTE;
@@ -14,6 +15,7 @@ export const MAX_STATEMENT_BYTES = 10 * BYTES_PER_MEGABYTE;
 const DELIMITERS = [',', ';', '\t'];
 const HEADING_SEARCH_ROW_COUNT = 30;
 const SIGNATURE_LENGTH = 2000;
+const DECODE_CHUNK_BYTES = 500_000;
 
 // The other downloads that banks offer, by how their decoded text starts.
 const UNSUPPORTED_FORMATS = [
@@ -47,24 +49,23 @@ function assertCsvText(text) {
   }
 }
 
-function createRowError(code, problem, rowIndex) {
-  const rowNumber = rowIndex + 1;
-  return new AppError(code, `Row ${rowNumber} has ${problem}`, { details: { rowNumber } });
-}
-
-/** NatWest and Lloyds start text cells with an apostrophe, and Barclays pads them. */
-function cleanCell(cell) {
-  return cell.replace(/\s+/g, ' ').trim().replace(/^'/, '');
-}
-
-function parseRows(text, options) {
-  return Papa.parse(text, { newline: '\n', transform: cleanCell, ...options });
+/** Expo's TextDecoder is written in JavaScript, and takes over a second for the largest file. */
+function* decodeText(bytes) {
+  const decoder = new TextDecoder();
+  const parts = [];
+  for (let startIndex = 0; startIndex < bytes.length; startIndex += DECODE_CHUNK_BYTES) {
+    const endIndex = startIndex + DECODE_CHUNK_BYTES;
+    const stream = endIndex < bytes.length;
+    parts.push(decoder.decode(bytes.subarray(startIndex, endIndex), { stream }));
+    yield 0;
+  }
+  return parts.join('').replace(/\r\n?/g, '\n');
 }
 
 function findLayout(text) {
   const samples = DELIMITERS.map((delimiter) => ({
     delimiter,
-    rows: parseRows(text, { delimiter, preview: HEADING_SEARCH_ROW_COUNT }).data,
+    rows: parseFirstRows(text, delimiter, HEADING_SEARCH_ROW_COUNT),
   }));
   for (const { delimiter, rows } of samples) {
     const headingIndex = rows.findIndex(findLabelledColumns);
@@ -139,22 +140,16 @@ function isTransactionRow(cells, columns) {
   return [cells[columns.date], ...getAmountTexts(cells, columns)].some((text) => /\d/.test(text));
 }
 
-/**
- * Reads a UK bank's CSV export. Returns `{ transactions: [{ date, description, amountPence }],
- * skippedRowCount }` in the file's order, with money out negative.
- */
-export function parseBankStatement(bytes) {
+/** The incremental task behind `parseBankStatement`. */
+export function* readBankStatement(bytes) {
   assertStatementSize(bytes.length);
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const text = yield* decodeText(bytes);
   assertCsvText(text);
   const { delimiter, columns, headingIndex } = findLayout(text);
-  const { data: rows, errors } = parseRows(text, { delimiter });
-  if (errors.length > 0) {
-    throw createRowError('bankFileDamaged', `the CSV error ${errors[0].code}`, errors[0].row);
-  }
   const transactions = [];
   let skippedRowCount = 0;
-  rows.forEach((cells, rowIndex) => {
+
+  function addRow(cells, rowIndex) {
     if (rowIndex <= headingIndex || !isTransactionRow(cells, columns)) {
       return;
     }
@@ -165,15 +160,23 @@ export function parseBankStatement(bytes) {
       assertUkFormats(cells, columns, rowIndex);
       skippedRowCount += 1;
     }
-  });
+  }
+
+  for (const { rows, firstRowIndex, progress } of iterateRowChunks(text, delimiter)) {
+    rows.forEach((cells, index) => addRow(cells, firstRowIndex + index));
+    yield progress;
+  }
   if (transactions.length === 0) {
-    throw new AppError(
-      'bankFileNoTransactions',
-      `No transaction; ${skippedRowCount} rows skipped`,
-      {
-        details: { skippedRowCount },
-      },
-    );
+    const message = `No transaction; ${skippedRowCount} rows skipped`;
+    throw new AppError('bankFileNoTransactions', message, { details: { skippedRowCount } });
   }
   return { transactions, skippedRowCount };
+}
+
+/**
+ * Reads a UK bank's CSV export. Returns `{ transactions: [{ date, description, amountPence }],
+ * skippedRowCount }` in the file's order, with money out negative.
+ */
+export function parseBankStatement(bytes) {
+  return runTaskSynchronously(readBankStatement(bytes));
 }

@@ -6,19 +6,24 @@ function getFeePercent(role) {
   return role === 'payer' ? payerFeePercent : -receiverFeePercent;
 }
 
-/** True when `amountPence` is a Collect and Pay amount due with the fee, rounded either way. */
-export function isFeeDifference({ method, amountDuePence }, amountPence, role) {
+/** True when `amountPence` is the amount due with the fee, rounded either way, whatever the method. */
+export function isFeeDifference({ amountDuePence }, amountPence, role) {
   const expectedHundredths = amountDuePence * (100 + getFeePercent(role));
+  return amountPence !== amountDuePence && Math.abs(amountPence * 100 - expectedHundredths) < 100;
+}
+
+/** True when the fee would explain a `summarizePayment` result, if it went through the service. */
+export function hasPossibleFeeDifference(summary, role) {
   return (
-    method === 'collect' &&
-    amountPence !== amountDuePence &&
-    Math.abs(amountPence * 100 - expectedHundredths) < 100
+    summary.kind === 'regular' &&
+    summary.amountReceivedPence > 0 &&
+    isFeeDifference(summary, summary.amountReceivedPence, role)
   );
 }
 
-/** Takes the result of `summarizePayment`. */
+/** True when the fee explains a `summarizePayment` result whose method is Collect and Pay. */
 export function hasFeeDifference(summary, role) {
-  return isFeeDifference(summary, summary.amountReceivedPence, role);
+  return summary.method === 'collect' && hasPossibleFeeDifference(summary, role);
 }
 
 export function describeCollectFee(role) {

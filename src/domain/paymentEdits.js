@@ -1,7 +1,7 @@
 // Each edit takes a case's `{ payments, receipts }`, with payments oldest first, and returns new
 // ones. Rows that it does not change keep their identity. `scope` is `{ today, role, generateId }`.
 import { summarizePayments } from './arrears.js';
-import { hasFeeDifference } from './collectFee.js';
+import { hasFeeDifference, hasPossibleFeeDifference } from './collectFee.js';
 import { groupBy } from './groupBy.js';
 import { sumPence } from './money.js';
 import { getDefaultReceiptDate } from './paymentSchemas.js';
@@ -175,12 +175,16 @@ export function markPaymentsPaid(records, paymentIds, { today, generateId }, dat
   return { ...records, receipts: [...records.receipts, ...mergeLumpSumParts(receipts)] };
 }
 
-/** Sets each amount due that differs from its receipts by the Collect and Pay fee to what arrived. */
-export function correctFeeDifferences(records, { today, role }) {
+/**
+ * Sets each amount due that differs from its receipts by the Collect and Pay fee to what arrived.
+ * With `includesOtherMethods`, payments of any method are corrected, and become Collect and Pay.
+ */
+export function correctFeeDifferences(records, { today, role }, { includesOtherMethods } = {}) {
+  const needsCorrection = includesOtherMethods ? hasPossibleFeeDifference : hasFeeDifference;
   const summaries = summarizePayments(records, today);
   const payments = records.payments.map((payment, index) =>
-    hasFeeDifference(summaries[index], role)
-      ? { ...payment, amountDuePence: summaries[index].amountReceivedPence }
+    needsCorrection(summaries[index], role)
+      ? { ...payment, method: 'collect', amountDuePence: summaries[index].amountReceivedPence }
       : payment,
   );
   return { ...records, payments };

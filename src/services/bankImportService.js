@@ -1,15 +1,16 @@
 import { groupBankTransactions } from '../domain/bankCandidates.js';
 import { planBankImport } from '../domain/bankImport.js';
-import { assertStatementSize, parseBankStatement } from '../domain/bankStatement.js';
+import { assertStatementSize, readBankStatement } from '../domain/bankStatement.js';
 import { createValidationError } from '../domain/errors.js';
+import { runTaskInTimeSlices } from '../domain/incrementalTask.js';
 import { editPaymentRecords, readPaymentRecords } from './paymentRecords.js';
 import { prepareSchedule } from './paymentScheduleService.js';
 import { assertCanEdit } from './planService.js';
 
-async function parsePickedFile({ files }, { path, sizeBytes }) {
+async function readPickedFile({ files }, { path, sizeBytes }) {
   try {
     assertStatementSize(sizeBytes);
-    return parseBankStatement(await files.readBytes(path));
+    return await files.readBytes(path);
   } finally {
     await files.deletePath(path);
   }
@@ -21,21 +22,26 @@ function listScheduledPayments(records, schedule, scope) {
 
 /**
  * Asks for a file and returns its grouped transactions, or null when the user cancels. Any type can
- * be picked, because Android's providers give CSV files several MIME types.
+ * be picked, because Android's providers give CSV files several MIME types. A large file calls
+ * `onProgress(fraction)` as it is read.
  */
-export async function pickBankStatement(context, caseId, schedule) {
+export async function pickBankStatement(context, caseId, { schedule, onProgress = () => {} } = {}) {
   assertCanEdit(context);
   const [pickedFile] = await context.filePicker.pickFiles();
   if (!pickedFile) {
     return null;
   }
-  const statement = await parsePickedFile(context, pickedFile);
+  const bytes = await readPickedFile(context, pickedFile);
+  const statement = await runTaskInTimeSlices(readBankStatement(bytes), (fraction) =>
+    onProgress(fraction / 2),
+  );
   const { records, scope } = await readPaymentRecords(context, caseId);
-  return groupBankTransactions(statement, {
+  const groupingTask = groupBankTransactions(statement, {
     ...scope,
     receipts: records.receipts,
     payments: [...records.payments, ...listScheduledPayments(records, schedule, scope)],
   });
+  return runTaskInTimeSlices(groupingTask, (fraction) => onProgress((1 + fraction) / 2));
 }
 
 function planImport(records, { schedule, ...request }, scope) {
@@ -52,12 +58,17 @@ export async function previewBankImport(context, caseId, request) {
 
 export function saveBankImport(context, caseId, request) {
   return editPaymentRecords(context, caseId, (storedRecords, scope) => {
-    const { records, importedCount, uncoveredCount } = planImport(storedRecords, request, scope);
-    if (uncoveredCount > 0 && !request.uncoveredStatus) {
+    const plan = planImport(storedRecords, request, scope);
+    if (plan.uncoveredCount > 0 && !request.uncoveredStatus) {
       throw createValidationError({
         uncoveredStatus: "Say what happened to the payments outside this file's dates.",
       });
     }
-    return { records, importedCount };
+    if (plan.unconfirmedTransfers.length > 0 && !request.replacedIds) {
+      throw createValidationError({
+        replacedIds: "Say which is right: the bank's figures, or both.",
+      });
+    }
+    return { records: plan.records, importedCount: plan.importedCount };
   });
 }

@@ -106,9 +106,10 @@ export function markPaid(context, caseId, paymentIds, date) {
   });
 }
 
-export function correctCollectFees(context, caseId) {
+/** See `correctFeeDifferences`. */
+export function correctCollectFees(context, caseId, options) {
   return editPaymentRecords(context, caseId, (records, scope) => ({
-    records: correctFeeDifferences(records, scope),
+    records: correctFeeDifferences(records, scope, options),
   }));
 }
 

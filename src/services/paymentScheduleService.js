@@ -1,3 +1,4 @@
+import { reallocateImportedLumpSums } from '../domain/bankReceipts.js';
 import { createValidationError, parseInput } from '../domain/errors.js';
 import { addPayments, markPaymentsPaid } from '../domain/paymentEdits.js';
 import {
@@ -68,15 +69,19 @@ export async function previewAmountChange(context, caseId, range) {
 }
 
 export function changeAmountDue(context, caseId, input) {
-  return editPaymentRecords(context, caseId, (records, { today }) => {
+  return editPaymentRecords(context, caseId, (records, scope) => {
     const change = parseInput(amountChangeSchema, input);
-    const { paymentIds, assumedReceiptIds } = findAmountChangeTargets(records, change, today);
+    const { paymentIds, assumedReceiptIds } = findAmountChangeTargets(records, change, scope.today);
     if (paymentIds.size === 0) {
       throw createValidationError({ fromDay: 'No payments are due from this date.' });
     }
     if (assumedReceiptIds.size > 0 && !change.markedPaidAt) {
       throw createValidationError({ markedPaidAt: 'Choose which amount changed hands.' });
     }
-    return { records: applyAmountChange(records, change, today), paymentCount: paymentIds.size };
+    const changedRecords = applyAmountChange(records, change, scope.today);
+    return {
+      records: reallocateImportedLumpSums(changedRecords, paymentIds, scope),
+      paymentCount: paymentIds.size,
+    };
   });
 }

@@ -1,5 +1,5 @@
 import { summarizePayment } from '../../src/domain/arrears.js';
-import { isFeeDifference } from '../../src/domain/collectFee.js';
+import { hasFeeDifference } from '../../src/domain/collectFee.js';
 import { describeReceipts, getPaymentBadge } from '../../src/domain/paymentLabels.js';
 
 const TODAY = '2027-01-11';
@@ -85,8 +85,13 @@ test.each([
   ['payer', 'collect', 10_000, 12_000, true],
   ['payer', 'collect', 10_000, 9600, false],
 ])(
-  'isFeeDifference for a %s by %s, %i due and %i moved, is %s',
+  'hasFeeDifference for a %s by %s, %i due and %i moved, is %s',
   (role, method, amountDuePence, amountPence, expected) => {
-    expect(isFeeDifference({ method, amountDuePence }, amountPence, role)).toBe(expected);
+    const summary = summarize('2027-01-01', [['2027-01-01', amountPence]], {
+      method,
+      amountDuePence,
+    });
+
+    expect(hasFeeDifference(summary, role)).toBe(expected);
   },
 );

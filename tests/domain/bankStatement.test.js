@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { findCounterparty, removeNumbers } from '../../src/domain/bankCandidates.js';
+import { CSV_CHUNK_LENGTH } from '../../src/domain/bankCsv.js';
 import { MAX_STATEMENT_BYTES, parseBankStatement } from '../../src/domain/bankStatement.js';
 
 const readFixture = (name) => readFileSync(path.join(__dirname, '../fixtures/bank', name));
@@ -129,6 +130,29 @@ test.each([
   ],
 ])('refuses %s', (_, text, expectedError) => {
   expect(() => parseText(text)).toThrow(expect.objectContaining(expectedError));
+});
+
+test('reads a quoted cell whose line breaks cross a chunk boundary', () => {
+  const note = 'note\n'.repeat(CSV_CHUNK_LENGTH / 2);
+  const text = `${HEADINGS},Notes\n01/03/2026,A,1,"${note}"\n02/03/2026,B,2,`;
+
+  expect(parseText(text).transactions).toMatchObject([{ description: 'A' }, { description: 'B' }]);
+});
+
+test('decodes multi-byte characters in a file of several chunks', () => {
+  const description = '€'.repeat(200);
+
+  const { transactions } = parseText(`01/03/2026,AB ${description},1\n`.repeat(2000));
+
+  expect(new Set(transactions.map((row) => row.description))).toEqual(
+    new Set([`AB ${description}`]),
+  );
+});
+
+test('an error in a later chunk gives the row number within the whole file', () => {
+  const text = `${HEADINGS}\n${'01/03/2026,A,1\n'.repeat(5000)}02/03/2026,"B,2`;
+
+  expect(() => parseText(text)).toThrow(/^Row 5002 /);
 });
 
 test('refuses UTF-16 by name', () => {

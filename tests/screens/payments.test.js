@@ -115,6 +115,41 @@ test('a Collect and Pay receipt that is the fee short offers to correct the amou
   await expectButton('1 Jan 2027, Received on 1 Jan, £384.00, Received');
 });
 
+test('Direct Pay receipts that are each the fee short can be corrected as Collect and Pay', async () => {
+  await addPayment(fixture, '2026-12-01', '400', [['2026-12-01', '384']]);
+  await addPayment(fixture, '2027-01-01', '400', [['2027-01-01', '384']]);
+  await openPayments();
+
+  await pressButton('Yes, correct the amounts due');
+
+  await expectButton('1 Jan 2027, Received on 1 Jan, £384.00, Received');
+});
+
+test('accepting the fee correction in the editor changes the method to Collect and Pay', async () => {
+  await addPayment(fixture, '2027-01-01', '400', [['2027-01-01', '384']]);
+  await openPayments();
+  await pressButton(/^1 Jan 2027/);
+
+  await pressButton('Yes, change the amount due to £384.00');
+
+  expect(screen.getByRole('radio', { name: 'Collect and Pay' })).toBeChecked();
+});
+
+test("the bank's figure can replace a receipt that was typed in another amount", async () => {
+  await addPayment(fixture, '2027-01-01', '400', [['2027-01-04', '150']]);
+  queueBankFile(fixture.context, ['04/01/2027,A EXAMPLE,155']);
+  await openPayments();
+  await pressButton('Bank statement');
+  await pressButton('Choose a CSV file');
+  await pressControl('checkbox', /^A EXAMPLE/);
+  await pressButton('Preview 1 transaction');
+
+  await pressControl('radio', /^The bank's figures/);
+  await pressButton('Save 1 transaction');
+
+  await expectButton('1 Jan 2027, £155.00 received on 4 Jan, £400.00, £245.00 short');
+});
+
 test('several payments can be marked as received together', async () => {
   await addPayment(fixture, '2026-12-01', '400');
   await addPayment(fixture, '2027-01-01', '400');

@@ -27,7 +27,7 @@ export function queueBankFile(context, lines) {
 /** Picks a file of `lines` and returns an import request with every row ticked. */
 export async function createImportRequest({ context, caseId }, lines, fields = {}) {
   queueBankFile(context, lines);
-  const statement = await pickBankStatement(context, caseId, fields.schedule);
+  const statement = await pickBankStatement(context, caseId, { schedule: fields.schedule });
   const keys = statement.groups.flatMap(({ rows }) => rows.map(({ importKey }) => importKey));
   return { ...selectStatementRows(statement, new Set(keys)), ...fields };
 }

@@ -76,6 +76,8 @@ export const SCENES = [
       await captureScreen('payments-bank-expanded');
       await pressButton(page, 'Preview 3 transactions');
       await captureScreen('payments-bank-warnings');
+      await pressControl(page, 'checkbox', /^Replace £250.00/);
+      await captureScreen('payments-bank-replace');
     },
   },
   {
@@ -93,6 +95,8 @@ export const SCENES = [
       await pressButton(page, 'Save 34 transactions');
       await pressButton(page, 'Add a payment');
       await fillField(page, 'Amount received', '384');
+      await getButton(page, /^Yes, change the amount due/).scrollIntoViewIfNeeded();
+      await captureScreen('payments-fee-question');
       await pressControl(page, 'radio', 'Collect and Pay');
       await captureScreen('payments-fee');
     },
@@ -102,6 +106,7 @@ export const SCENES = [
     setup: { demoCase: { role: 'receiver', planState: 'expired' } },
     async visitScreens(page, captureScreen) {
       await openTabs(page, 'Records', 'Payments');
+      await getButton(page, 'Bank statement').waitFor();
       await captureScreen('payments-read-only');
       await pressButton(page, /^1 Oct 2026/);
       await captureScreen('payments-editor-read-only');

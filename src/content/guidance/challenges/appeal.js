@@ -2,7 +2,7 @@ import { COMPLAINTS_AND_APPEALS_URL } from '../sharedText.js';
 
 export const APPEAL_ARTICLE = {
   id: 'appeal',
-  icon: 'scale',
+  icon: 'library',
   title: 'Appealing to a tribunal',
   summary: 'How to take a decision to an independent judge.',
   audience: 'both',

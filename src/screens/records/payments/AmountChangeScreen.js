@@ -36,7 +36,7 @@ function ChangePreview({ form, preview: { paymentCount, markedPaidCount } }) {
       <MessageBox
         icon="calendar"
         title={`${formatCount(paymentCount, 'payment')} will change`}
-        message="Amounts that you typed in or imported stay as they are."
+        message={`What was due changes. Money that you typed in or imported as ${verb} is kept.`}
       />
       {markedPaidCount > 0 && (
         <FormField

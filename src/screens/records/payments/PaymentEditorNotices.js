@@ -2,7 +2,11 @@ import { useWatch } from 'react-hook-form';
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useToday } from '../../../context/ServiceContext.js';
-import { describeCollectFee, hasFeeDifference } from '../../../domain/collectFee.js';
+import {
+  describeCollectFee,
+  hasFeeDifference,
+  hasPossibleFeeDifference,
+} from '../../../domain/collectFee.js';
 import { formatShortDay } from '../../../domain/dates.js';
 import { formatAmountText, formatPence } from '../../../domain/money.js';
 import { findRelatedOpenPayment, summarizePaymentForm } from '../../../domain/paymentForm.js';
@@ -28,6 +32,26 @@ export function OpenPaymentNotice({ form, openPayments, onChoose }) {
   );
 }
 
+function FeeNotice({ form, summary, role, isReadOnly }) {
+  const isConfirmed = hasFeeDifference(summary, role);
+  const amountText = formatPence(summary.amountReceivedPence);
+
+  function correctAmountDue() {
+    const options = { shouldDirty: true };
+    form.setValue('amountDue', formatAmountText(summary.amountReceivedPence), options);
+    form.setValue('method', 'collect', options);
+  }
+
+  const label = `${isConfirmed ? 'Change' : 'Yes, change'} the amount due to ${amountText}`;
+  return (
+    <MessageBox
+      title={isConfirmed ? 'The difference is the fee' : 'Was this Collect and Pay?'}
+      message={describeCollectFee(role)}
+      actions={isReadOnly ? [] : [{ label, onPress: correctAmountDue }]}
+    />
+  );
+}
+
 /** Shows where the typed figures leave this payment. */
 export function PaymentOutcome({ form, isReadOnly }) {
   const { role } = useCase();
@@ -35,29 +59,20 @@ export function PaymentOutcome({ form, isReadOnly }) {
   if (!summary || (summary.receipts.length === 0 && summary.arrearsPence === 0)) {
     return null;
   }
-  if (hasFeeDifference(summary, role)) {
-    const correction = {
-      label: `Change the amount due to ${formatPence(summary.amountReceivedPence)}`,
-      onPress: () =>
-        form.setValue('amountDue', formatAmountText(summary.amountReceivedPence), {
-          shouldDirty: true,
-        }),
-    };
-    return (
-      <MessageBox
-        title="The difference is the fee"
-        message={describeCollectFee(role)}
-        actions={isReadOnly ? [] : [correction]}
-      />
-    );
-  }
   const { label, tone } = getPaymentBadge(summary, role);
   // The error tone is an alert, which a screen reader would repeat at every keystroke.
   return (
-    <MessageBox
-      tone={tone === 'error' ? 'warning' : tone}
-      title={label}
-      message={describeReceipts(summary, role)}
-    />
+    <>
+      {!hasFeeDifference(summary, role) && (
+        <MessageBox
+          tone={tone === 'error' ? 'warning' : tone}
+          title={label}
+          message={describeReceipts(summary, role)}
+        />
+      )}
+      {hasPossibleFeeDifference(summary, role) && (
+        <FeeNotice form={form} summary={summary} role={role} isReadOnly={isReadOnly} />
+      )}
+    </>
   );
 }

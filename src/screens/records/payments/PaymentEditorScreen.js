@@ -63,7 +63,10 @@ function AmountDueFields({ form, kind }) {
         name="amountDue"
         component={AmountField}
         label={isOpeningBalance ? 'Arrears on that date' : 'Amount due'}
-        hint={isOpeningBalance && 'Leave out payments that you list here, or they count twice.'}
+        hint={
+          isOpeningBalance &&
+          'Leave out missed payments that you record separately, or they count twice.'
+        }
       />
     </>
   );

@@ -1,7 +1,12 @@
+import { useState } from 'react';
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { describeCollectFee, hasFeeDifference } from '../../../domain/collectFee.js';
+import {
+  describeCollectFee,
+  hasFeeDifference,
+  hasPossibleFeeDifference,
+} from '../../../domain/collectFee.js';
 import { useAction } from '../../../hooks/useAction.js';
 import {
   correctCollectFees,
@@ -9,13 +14,17 @@ import {
 } from '../../../services/paymentEditService.js';
 import { useUndoToast } from './useUndoToast.js';
 
+// One Direct Pay amount can differ by the size of the fee by chance.
+const MIN_POSSIBLE_FEE_COUNT = 2;
+
 /** Offers to fix figures that overstate arrears: a Collect and Pay fee, or an unused credit. */
 export function PaymentNotices({ overview: { payments, totals } }) {
   const context = useServiceContext();
   const { id: caseId, role } = useCase();
   const showUndoToast = useUndoToast();
-  const correctFees = useAction(async () =>
-    showUndoToast('Amounts due corrected', await correctCollectFees(context, caseId)),
+  const [isFeeDenied, setIsFeeDenied] = useState(false);
+  const correctFees = useAction(async (options) =>
+    showUndoToast('Amounts due corrected', await correctCollectFees(context, caseId, options)),
   );
   const applyCredit = useAction(async () =>
     showUndoToast('Credit put towards arrears', await putCreditTowardsArrears(context, caseId)),
@@ -26,7 +35,23 @@ export function PaymentNotices({ overview: { payments, totals } }) {
       <MessageBox
         title="Some differences are the fee"
         message={describeCollectFee(role)}
-        actions={[{ label: 'Correct the amounts due', onPress: correctFees.run }]}
+        actions={[{ label: 'Correct the amounts due', onPress: () => correctFees.run() }]}
+      />
+    );
+  }
+  const possibleFeePayments = payments.filter((payment) => hasPossibleFeeDifference(payment, role));
+  if (possibleFeePayments.length >= MIN_POSSIBLE_FEE_COUNT && !isFeeDenied) {
+    return (
+      <MessageBox
+        title="Do you use Collect and Pay?"
+        message={`Some payments differ by exactly its fee. ${describeCollectFee(role)}`}
+        actions={[
+          {
+            label: 'Yes, correct the amounts due',
+            onPress: () => correctFees.run({ includesOtherMethods: true }),
+          },
+          { label: 'No', onPress: () => setIsFeeDenied(true) },
+        ]}
       />
     );
   }

@@ -3,6 +3,7 @@ import { RowGroup } from '../../../../components/cards/Card.js';
 import { ListRow } from '../../../../components/cards/ListRow.js';
 import { Button } from '../../../../components/common/Button.js';
 import { MessageBox } from '../../../../components/common/MessageBox.js';
+import { ProgressBar } from '../../../../components/common/ProgressBar.js';
 import { StepHeader } from '../../../../components/common/StepHeader.js';
 import { Screen } from '../../../../components/layout/Screen.js';
 import { getErrorMessage } from '../../../../content/errorMessages/index.js';
@@ -15,20 +16,27 @@ export function ChooseFileStep({ schedule, onBack, onChosen }) {
   const context = useServiceContext();
   const caseId = useCase().id;
   const [error, setError] = useState(null);
+  const [progress, setProgress] = useState(null);
   const chooseFile = useAction(
     async () => {
       setError(null);
-      onChosen(await pickBankStatement(context, caseId, schedule));
+      setProgress(null);
+      onChosen(await pickBankStatement(context, caseId, { schedule, onProgress: setProgress }));
     },
     { onError: setError },
   );
   const footer = (
-    <Button
-      label="Choose a CSV file"
-      icon="document-text"
-      isBusy={chooseFile.isRunning}
-      onPress={chooseFile.run}
-    />
+    <>
+      {chooseFile.isRunning && progress !== null && (
+        <ProgressBar label="Reading your statement" fraction={progress} />
+      )}
+      <Button
+        label="Choose a CSV file"
+        icon="document-text"
+        isBusy={chooseFile.isRunning}
+        onPress={chooseFile.run}
+      />
+    </>
   );
 
   return (

@@ -22,6 +22,7 @@ import { useServiceQuery } from '../../../../hooks/useServiceQuery.js';
 import { previewBankImport, saveBankImport } from '../../../../services/bankImportService.js';
 import { createPastStatusOptions } from '../pastStatusOptions.js';
 import { useUndoToast } from '../useUndoToast.js';
+import { ReplacementQuestion } from './ReplacementQuestion.js';
 
 const OMITTED_OPTION = {
   value: 'omitted',
@@ -29,7 +30,7 @@ const OMITTED_OPTION = {
   description: 'You can add them with another file',
 };
 
-function PreviewHeader({ preview, uncoveredStatus, onUncoveredStatusChange }) {
+function PreviewHeader({ preview, answers, onAnswer }) {
   const { role } = useCase();
   const { totals, uncoveredCount, unmatchedCount, afterScheduleCount, addedCreditPence } = preview;
   const creditText = describeCredit(totals);
@@ -47,8 +48,15 @@ function PreviewHeader({ preview, uncoveredStatus, onUncoveredStatusChange }) {
         <RadioField
           label={`${formatCount(uncoveredCount, 'payment was', 'payments were')} due outside this file's dates. What happened?`}
           options={[...createPastStatusOptions(RECEIPT_WORDS[role]), OMITTED_OPTION]}
-          value={uncoveredStatus}
-          onChange={onUncoveredStatusChange}
+          value={answers.uncoveredStatus}
+          onChange={(uncoveredStatus) => onAnswer({ uncoveredStatus })}
+        />
+      )}
+      {preview.unconfirmedTransfers.length > 0 && (
+        <ReplacementQuestion
+          transfers={preview.unconfirmedTransfers}
+          replacedIds={answers.replacedIds}
+          onChange={(replacedIds) => onAnswer({ replacedIds })}
         />
       )}
       {unmatchedCount > 0 && (
@@ -61,7 +69,7 @@ function PreviewHeader({ preview, uncoveredStatus, onUncoveredStatusChange }) {
       {addedCreditPence > 0 && (
         <MessageBox
           title={`${formatPence(addedCreditPence)} is more than was due`}
-          message="It will be saved as a credit. If it isn't maintenance, or you already entered it in different amounts, go back and untick it."
+          message="It will be saved as a credit. If it isn't maintenance, go back and untick it."
         />
       )}
       {afterScheduleCount > 0 && (
@@ -80,9 +88,13 @@ export function PreviewStep({ selection, onBack, onSaved }) {
   const caseId = useCase().id;
   const confirm = useConfirm();
   const showUndoToast = useUndoToast();
-  const [separateKeys, setSeparateKeys] = useState([]);
-  const [uncoveredStatus, setUncoveredStatus] = useState(null);
-  const request = { ...selection, separateKeys, uncoveredStatus };
+  const [answers, setAnswers] = useState({
+    separateKeys: [],
+    uncoveredStatus: null,
+    replacedIds: null,
+  });
+  const updateAnswers = (changes) => setAnswers((current) => ({ ...current, ...changes }));
+  const request = { ...selection, ...answers };
   const query = useServiceQuery(previewBankImport, [caseId, request], {
     keepPreviousData: true,
     reloadOnChange: false,
@@ -103,7 +115,7 @@ export function PreviewStep({ selection, onBack, onSaved }) {
       cancelLabel: "It's the same money",
     });
     if (isSeparate) {
-      setSeparateKeys([...separateKeys, importKey]);
+      updateAnswers({ separateKeys: [...answers.separateKeys, importKey] });
     }
   }
 
@@ -137,13 +149,7 @@ export function PreviewStep({ selection, onBack, onSaved }) {
             items={preview.lines}
             keyExtractor={({ importKey }) => importKey}
             renderItem={renderLine}
-            header={
-              <PreviewHeader
-                preview={preview}
-                uncoveredStatus={uncoveredStatus}
-                onUncoveredStatusChange={setUncoveredStatus}
-              />
-            }
+            header={<PreviewHeader preview={preview} answers={answers} onAnswer={updateAnswers} />}
           />
         )}
       </QueryBoundary>
