@@ -15,9 +15,11 @@ import { addPayments, markPaymentsPaid } from './paymentEdits.js';
  * Returns the IDs of the new past amounts due about which the statement says nothing: those outside
  * its dates, unless one of `rows` pays them late or early.
  */
-function findUncoveredIds(rows, { scheduledPayments = [], firstDay, lastDay }, scope) {
-  const startIndex = scheduledPayments.findLastIndex(({ dueDate }) => dueDate <= firstDay);
-  const payments = scheduledPayments.slice(Math.max(0, startIndex));
+function findUncoveredIds(rows, storedRecords, request, scope) {
+  const { scheduledPayments = [], firstDay, lastDay } = request;
+  const allPayments = addPayments(storedRecords, scheduledPayments).payments;
+  const startIndex = allPayments.findLastIndex(({ dueDate }) => dueDate <= firstDay);
+  const payments = allPayments.slice(Math.max(0, startIndex));
   const partsByRow = allocateBankRows(rows, { payments, receipts: [] }, scope);
   const paidIds = new Set([...partsByRow.values()].map(([firstPart]) => firstPart?.payment.id));
   const isCovered = ({ id, dueDate }) =>
@@ -118,7 +120,7 @@ export function planBankImport(storedRecords, request, scope) {
 
   const match = matchStoredReceipts(rows, storedRecords, request);
   const { transfersByRow, newRows, unconfirmedTransfers } = match;
-  const uncoveredIds = findUncoveredIds(newRows, request, scope);
+  const uncoveredIds = findUncoveredIds(newRows, storedRecords, request, scope);
   const scheduledRecords = addScheduledPayments(
     { ...storedRecords, receipts: match.receipts },
     { scheduledPayments, uncoveredIds, uncoveredStatus },
