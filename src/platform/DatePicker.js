@@ -19,6 +19,7 @@ function AndroidDatePicker({ mode, value, minimumDate, maximumDate, onConfirm, o
       firstDayOfWeek={MONDAY_INDEX}
       onValueChange={(event, date) => onConfirm(date)}
       onDismiss={onCancel}
+      onError={onCancel}
     />
   ));
   return picker;

@@ -8,9 +8,14 @@ export function createFileName(title, extension) {
   return `${[...words].slice(0, MAX_FILE_NAME_LENGTH).join('').trim() || 'Document'}.${extension}`;
 }
 
-/** Shares a temporary copy of a PDF, named after `title`. The next launch deletes the copy. */
+/** Returns a new temporary path for a PDF named after `title`. The next launch deletes it. */
+export function createExportPath(context, title) {
+  return `${getTemporaryPath(context.generateId())}/${createFileName(title, 'pdf')}`;
+}
+
+/** Shares the PDF in `bytes` through a temporary file. */
 export async function sharePdf(context, { bytes, title }) {
-  const path = `${getTemporaryPath(context.generateId())}/${createFileName(title, 'pdf')}`;
+  const path = createExportPath(context, title);
   await context.files.writeBytes(path, bytes);
   await context.sharing.shareFile({ path, mimeType: 'application/pdf', title });
 }

@@ -15,6 +15,8 @@ export const DEFAULT_SETTINGS = {
   autoLockSeconds: 60,
   showNotificationDetails: false,
   exactAlarmHintDismissed: false,
+  storageToken: null,
+  retainedFilePaths: [],
   lastBackupAt: null,
   backupKeySavedAt: null,
   backupPromptDismissedAt: null,

@@ -3,11 +3,13 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../App.js';
 import { COMPONENT_STAND_INS } from '../../dev/standIns/componentStandIns.js';
 
+// Longer than the timers on which the tab view and virtualised lists update themselves.
+const FLUSH_DURATION_MS = 60;
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 /** Lets pending queries and their renders finish. */
 export function flushUpdates() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+  return act(() => new Promise((resolve) => setTimeout(resolve, FLUSH_DURATION_MS)));
 }
 
 /**

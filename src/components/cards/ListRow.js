@@ -8,6 +8,8 @@ import { IconTile } from '../common/IconTile.js';
 import { Touchable } from '../common/Touchable.js';
 
 const MIN_TEXT_WIDTH = 130;
+// Beyond this text size, long words need the chevron's space.
+const MAX_CHEVRON_FONT_SCALE = 1.5;
 
 /**
  * A row of a RowGroup or CardList. `value` and `badge` (`{ label, tone }`) stand on the right and
@@ -30,12 +32,12 @@ export function ListRow({
   onPress,
   ...touchableProps
 }) {
-  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
+  const fontScale = useFontScale();
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View style={[styles.text, { flexBasis: minTextWidth }]}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="rowTitle">{title}</AppText>
           {subtitle ? (
             <AppText variant="secondary" numberOfLines={subtitleLineCount}>
@@ -51,7 +53,9 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" color="textSecondary" size={20} />}
+      {hasChevron && fontScale <= MAX_CHEVRON_FONT_SCALE && (
+        <Icon name="chevron-forward" color="textSecondary" size={20} />
+      )}
     </>
   );
   const spokenLabel = label ?? [title, subtitle, value, badge?.label].filter(Boolean).join(', ');

@@ -5,7 +5,13 @@ import { Toast } from './Toast.js';
 
 function Layer({ isCovered, children }) {
   return (
-    <View aria-hidden={isCovered} inert={isCovered} style={StyleSheet.absoluteFill}>
+    // Without collapsable={false}, covering a layer would move its native children to a new parent.
+    <View
+      collapsable={false}
+      aria-hidden={isCovered}
+      inert={isCovered}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   );

@@ -1,4 +1,12 @@
-const RECORD_TABLE_NAMES = ['nights', 'payments', 'calls', 'documents', 'letters'];
+const RECORD_TABLE_NAMES = [
+  'nights',
+  'nightNotes',
+  'payments',
+  'calls',
+  'documents',
+  'letters',
+  'packs',
+];
 
 export const recordCountRepository = {
   async hasRecords(connection, caseId) {

@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ActionTile } from '../../components/cards/ActionTile.js';
+import { usePlanAccess } from '../../hooks/usePlanAccess.js';
 import { SPACING } from '../../styles/tokens.js';
 import { LogTonightTile } from './LogTonightTile.js';
 
 export function QuickActions() {
   const navigation = useNavigation();
+  const { requireEditAccess } = usePlanAccess();
   return (
     <View style={styles.row}>
       <LogTonightTile />
       <ActionTile
         icon="cash"
         label="Add payment"
-        onPress={() => navigation.navigate('PaymentEditor')}
+        onPress={requireEditAccess('payments', () => navigation.navigate('PaymentEditor'))}
       />
-      <ActionTile icon="call" label="Add call" onPress={() => navigation.navigate('CallEditor')} />
+      <ActionTile
+        icon="call"
+        label="Add call"
+        onPress={requireEditAccess('calls', () => navigation.navigate('CallEditor'))}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { BACKUP_INDEXES } from './backup.js';
 import { CALL_TABLES } from './calls.js';
 import { CASE_TABLES } from './cases.js';
 import { DEVICE_TABLES } from './device.js';
@@ -16,4 +17,5 @@ export const INITIAL_SCHEMA = [
   DOCUMENT_TABLES,
   LETTER_TABLES,
   PACK_TABLES,
+  BACKUP_INDEXES,
 ].join('\n');
