@@ -1,7 +1,8 @@
 import { PACK_PURPOSES } from '../content/packPurposes.js';
 import { packRepository } from '../database/repositories/packRepository.js';
 import { formatShortDay, toDay } from '../domain/dates.js';
-import { sharePdf } from './exportService.js';
+import { getTemporaryPath } from '../domain/storagePaths.js';
+import { createFileName } from './exportService.js';
 import { getPackDraft, savePackDraft } from './packDraftService.js';
 import { assertCanEdit } from './planService.js';
 
@@ -21,13 +22,14 @@ export function getPack(context, caseId, packId) {
   );
 }
 
+/** Shares a named copy, made by the file system because a pack may be too large for memory. */
 export async function sharePack(context, caseId, packId) {
   assertCanEdit(context);
   const { purpose, createdAt, filePath } = await getPack(context, caseId, packId);
-  await sharePdf(context, {
-    bytes: await context.files.readBytes(filePath),
-    title: `${PACK_PURPOSES[purpose].coverTitle} ${formatShortDay(toDay(createdAt))}`,
-  });
+  const title = `${PACK_PURPOSES[purpose].coverTitle} ${formatShortDay(toDay(createdAt))}`;
+  const path = `${getTemporaryPath(context.generateId())}/${createFileName(title, 'pdf')}`;
+  await context.files.copyFile(filePath, path);
+  await context.sharing.shareFile({ path, mimeType: 'application/pdf', title });
 }
 
 /** Replaces the draft with a past pack's choices. Contact details start switched off again. */

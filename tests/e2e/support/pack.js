@@ -26,9 +26,9 @@ export function waitUntilPackReady(page) {
 /** Goes from the builder's second step to the shared `{ fileName, path }`. */
 export async function finishPack(page) {
   await pressButton(page, 'Check the index');
-  await pressButton(page, 'Make the PDF');
+  const sharedFile = await receiveSharedFile(page, 'Make the PDF');
   await waitUntilPackReady(page);
-  return receiveSharedFile(page, 'Share the PDF');
+  return sharedFile;
 }
 
 /** Returns the text of each page, laid out in lines. Needs poppler's pdftotext. */

@@ -68,14 +68,19 @@ function BuildFailure({ error, itemRefs, onBuild, onReturn }) {
 function BuildResult({ pack, onReturn }) {
   const navigation = useNavigation();
   return (
-    <BuilderFrame footer={<SharePackButton packId={pack.id} />}>
+    <BuilderFrame
+      headerAction={
+        <Button label="Done" variant="tinted" isCompact onPress={() => navigation.goBack()} />
+      }
+      footer={<SharePackButton packId={pack.id} sharesOnMount />}
+    >
       <BuilderHeading stepNumber={4} title="Your pack is ready" />
       <EmptyState
         icon="checkmark-circle"
         tone="success"
         accentIcon="ribbon"
         title={PACK_PURPOSES[pack.purpose].coverTitle}
-        message={`${describePackFile(pack)}\nRead every page before you send it, and sign the statement.`}
+        message={`${describePackFile(pack)}\nIt's saved under Past packs. Read every page before you send it, and sign the statement.`}
       >
         <Button
           label="Read it first"
