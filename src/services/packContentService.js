@@ -4,7 +4,7 @@ import { summarizePayments } from '../domain/arrears.js';
 import { addDaysToDay } from '../domain/dates.js';
 import { groupBy } from '../domain/groupBy.js';
 import { describeItem } from '../domain/pack/indexEntries.js';
-import { buildNightSchedule } from '../domain/pack/nightSchedule.js';
+import { buildNightSchedule, describeDateStatus } from '../domain/pack/nightSchedule.js';
 import { assignReferences, getItemKey, isSchedule } from '../domain/pack/packItems.js';
 import { estimatePackBytes } from '../domain/pack/packSize.js';
 import { WINDOW_DAY_COUNT } from '../domain/sharedCare.js';
@@ -41,11 +41,13 @@ const RECORD_LOADERS = {
   async night(connection, caseId, dates) {
     const nights = await packItemRepository.listNights(connection, caseId, dates);
     const notes = await packItemRepository.listNightNotes(connection, caseId, dates);
+    const caseRecord = await caseRepository.getCase(connection, caseId);
     const notesByDate = new Map(notes.map((note) => [note.date, note]));
     return [...groupBy(nights, (night) => night.date)].map(([date, dateNights]) => ({
       id: date,
       nights: dateNights,
       note: notesByDate.get(date),
+      statusText: describeDateStatus(dateNights, caseRecord),
     }));
   },
 
@@ -105,6 +107,12 @@ export async function loadRecordItems(context, caseId, itemRefs) {
   return recordRefs.map((itemRef) => itemsByKey.get(getItemKey(itemRef))).filter(Boolean);
 }
 
+/** With several cases, the profile's reference may be that of another case. */
+async function findCaseReference(context, { serviceRef }, profile) {
+  const cases = await context.database.read(caseRepository.listCases);
+  return serviceRef ?? (cases.length === 1 ? profile.reference : null);
+}
+
 /** Returns everything that the pack of `selection` prints. The preview and the PDF both use it. */
 export async function loadPackContent(context, caseId, selection) {
   const caseRecord = await context.database.read((connection) =>
@@ -119,12 +127,14 @@ export async function loadPackContent(context, caseId, selection) {
   const items = assignReferences(
     selection.itemRefs.map((itemRef) => itemsByKey.get(getItemKey(itemRef))).filter(Boolean),
   );
+  const profile = await getProfile(context);
   return {
     ...selection,
     caseRecord,
+    caseReference: await findCaseReference(context, caseRecord, profile),
     items,
     estimatedBytes: estimatePackBytes(items),
-    profile: await getProfile(context),
+    profile,
     today: getToday(context),
   };
 }

@@ -2,7 +2,7 @@ import { PACK_PURPOSES } from '../content/packPurposes.js';
 import { packItemRepository } from '../database/repositories/packItemRepository.js';
 import { isValidDay, toDay } from '../domain/dates.js';
 import { getLatestRecordDay } from '../domain/fieldSchemas.js';
-import { findContactDetails } from '../domain/pack/contactDetails.js';
+import { canFindContactDetails, findContactDetails } from '../domain/pack/contactDetails.js';
 import { findPackBlocker } from '../domain/pack/packBlockers.js';
 import { getItemKey, RECORD_TYPES, toItemRef } from '../domain/pack/packItems.js';
 import { loadPackContent, loadRecordItems } from './packContentService.js';
@@ -98,6 +98,7 @@ export async function getPackPreview(context, caseId, draft) {
     estimatedBytes: content.estimatedBytes,
     documentCount: content.items.filter(({ type }) => type === 'document').length,
     contactMatches: findContactDetails(content),
+    isTextChecked: canFindContactDetails(content),
     profile: content.profile,
   };
 }

@@ -13,6 +13,8 @@ function findLabels(statement, profile = PROFILE) {
 
 test.each([
   ['I live at 14, sample\nstreet.', 'address'],
+  ['I live at 14 Sample St.', 'address'],
+  ['We moved to Sample Street.', 'address'],
   ['My postcode is zz12zz.', 'postcode'],
   ['Ring +44 7700 900 123.', 'phone number'],
   ['Ring (07700) 900-123.', 'phone number'],
@@ -36,4 +38,29 @@ test('a first address line that is only a number is matched together with the st
     [],
     ['address'],
   ]);
+});
+
+test.each([
+  [['Flat 2', '14 Sample Street']],
+  [['Flat 2, 14 Sample Street']],
+  [['Flat 2 14 Sample Street']],
+  [['Rose Cottage', 'Sample St']],
+])('the street is found in the address %j', (addressLines) => {
+  expect(findLabels('I live at 14 Sample Street.', { addressLines })).toEqual(['address']);
+});
+
+test('an address is found without its accents', () => {
+  expect(findLabels('We live at Ty Gwyn.', { addressLines: ['Tŷ Gwyn'] })).toEqual(['address']);
+});
+
+test('a postcode typed among the address lines is found', () => {
+  const profile = { addressLines: ['14 Sample Street', 'Exampleton ZZ1 2ZZ'] };
+
+  expect(findLabels('It is zz1 2zz.', profile)).toEqual(['postcode']);
+});
+
+test('each of two phone numbers is found', () => {
+  const profile = { addressLines: [], phone: '07700 900123 / 020 7946 0000' };
+
+  expect(findLabels('Ring +44 (0)20 7946 0000.', profile)).toEqual(['phone number']);
 });

@@ -25,7 +25,7 @@ describe('an index title outside the standard font', () => {
       reference: `A${index + 1}`,
       description: 'Evidence',
       dateText: '1 Dec 2026',
-      renderBody: () => title,
+      parts: [{ renderBody: () => title }],
     }));
     const fileWriter = await createNodeFiles(directory).openWriter('titles.pdf');
     await assemblePack(

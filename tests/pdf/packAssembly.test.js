@@ -126,6 +126,18 @@ test('page numbers stay true when a record that looked short takes two pages', a
   expect(pageTexts[indexRows[1].pageNumber - 1]).toContain('After the long payment.');
 });
 
+test('table headings are on every page, although the printer repeats none', async () => {
+  const fixture = await createContextWithCase();
+  await addPaymentItem(fixture, '2026-12-01', Array(60).fill(['2026-12-02', 100]));
+
+  const { pageTexts } = await buildAndReadPack(fixture, { itemRefs: [{ type: 'payments' }] });
+
+  const headingCounts = pageTexts
+    .slice(FIRST_ITEM_INDEX)
+    .map((text) => text.split('Date Entry Due Paid Days late Balance Recorded').length - 1);
+  expect(headingCounts).toEqual([1, 1, 1, 1]);
+});
+
 test('a title outside the standard font is printed by the web view', async () => {
   const fixture = await createContextWithCase();
   const itemRefs = [await addDocumentItem(fixture, 'Siân Tŷ Łukasz')];
@@ -170,15 +182,21 @@ test('a box drawn over an attached page is scaled with the page', async () => {
   expect(annotation.lookup(PDFName.of('Rect')).asRectangle().height).toBeCloseTo(770);
 });
 
-test('an annotation that a crop hides stays out of the pack', async () => {
-  const bytes = await createEditedPdf((page) => {
-    addBoxAnnotation(page, [10, 10, 40, 40]);
+test.each([
+  ['an annotation that a crop hides', { Subtype: 'FreeText', Rect: [10, 10, 40, 40] }],
+  ['an annotation marked as hidden', { Subtype: 'FreeText', Rect: [90, 90, 140, 140], F: 2 }],
+  ['the pop-up comment of a box', { Subtype: 'Square', Rect: [90, 90, 140, 140] }],
+])('%s is nowhere in the file', async (name, entries) => {
+  const source = await createEditedPdf((page) => {
+    const { context } = page.doc;
+    const annotation = context.obj({ ...entries, Contents: PDFString.of('SECRET') });
+    page.node.addAnnot(context.register(annotation));
     page.setCropBox(50, 50, 500, 700);
   });
 
-  const { pdf } = await buildWithAttachment(bytes);
+  const { bytes } = await buildWithAttachment(source);
 
-  expect(pdf.getPage(FIRST_ITEM_INDEX).node.Annots().size()).toBe(0);
+  expect(Buffer.from(bytes).toString('latin1')).not.toContain('SECRET');
 });
 
 test('a highlight is kept even when its Rect is empty', async () => {

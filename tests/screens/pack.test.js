@@ -4,6 +4,7 @@ import { documentFileRepository } from '../../src/database/repositories/document
 import { getDocument } from '../../src/services/documentService.js';
 import { savePackDraft } from '../../src/services/packDraftService.js';
 import { getPackOverview } from '../../src/services/packService.js';
+import { updateSettings } from '../../src/services/settingsService.js';
 import { createLetterContext } from '../support/letterFixtures.js';
 import {
   addCallItem,
@@ -19,6 +20,7 @@ import {
   pressControl,
   renderApp,
 } from '../support/renderApp.js';
+import { createContextWithCase } from '../support/testContext.js';
 
 const CALLS = { type: 'calls' };
 
@@ -51,7 +53,7 @@ async function openDraftOfSize(megabyteCount) {
   await openDraft(fixture, { itemRefs: [itemRef] });
 }
 
-test('the four steps lead to a shared PDF', async () => {
+test('the four steps end by opening the share sheet', async () => {
   const fixture = await createLetterContext();
   await addCallItem(fixture, 'No call-back.');
   await openPackSection(fixture.context);
@@ -61,9 +63,47 @@ test('the four steps lead to a shared PDF', async () => {
   await pressButton('Choose what goes in');
   await pressButton('Check the index');
   await pressButton('Make the PDF');
-  await pressButton('Share the PDF');
+  await screen.findByText('Your pack is ready');
+  await flushUpdates();
 
   expect(fixture.context.sharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
+});
+
+test('a pack that finishes behind the lock does not open the share sheet', async () => {
+  const fixture = await createLetterContext();
+  const { context } = fixture;
+  await updateSettings(context, { lockEnabled: true, autoLockSeconds: 0 });
+  const { printToPdf } = context.printer;
+  context.printer = {
+    async printToPdf(html) {
+      context.biometrics.setPromptOutcome('cancelled');
+      context.appState.setState('background');
+      context.appState.setState('active');
+      return printToPdf(html);
+    },
+  };
+  await openDraft(fixture, { itemRefs: [CALLS] });
+
+  await pressButton('Make the PDF');
+  await screen.findByText('Your pack is ready', { includeHiddenElements: true });
+  await flushUpdates();
+
+  expect(context.sharing.sharedFiles).toEqual([]);
+});
+
+test('Done leaves the builder for the past packs', async () => {
+  await openDraft(await createLetterContext(), { itemRefs: [CALLS] });
+  await pressButton('Make the PDF');
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('button', { name: /^Records pack/ })).toBeOnTheScreen();
+});
+
+test('without contact details in the profile, the index says that the text is unchecked', async () => {
+  await openDraft(await createContextWithCase(), { itemRefs: [CALLS] });
+
+  expect(await screen.findByText(/check your statement and notes/)).toBeOnTheScreen();
 });
 
 test('the first step asks for a purpose', async () => {

@@ -1,30 +1,42 @@
 import { compareByDate } from '../arrears.js';
-import { formatMonth, formatTime, toDay } from '../dates.js';
+import { formatShortDay, formatTime, toDay } from '../dates.js';
 import { groupBy } from '../groupBy.js';
 import { formatPence } from '../money.js';
 import { describeWindowCount } from '../nightLabels.js';
+import { getWindowStart } from '../sharedCare.js';
 import { formatCount } from '../text.js';
+import { describeMonthDays } from './nightSchedule.js';
 
-function createMonthEvent(names, { monthStart, days, nightCount, missedCount }) {
+function createMonthEvent(names, month) {
+  const { days, nightCount, missedCount } = month;
   const missedText = missedCount > 0 ? `, and ${missedCount} planned that did not happen` : '';
   return {
     date: days.at(-1).date,
-    title: `${formatCount(nightCount, 'night')} with the paying parent in ${formatMonth(monthStart)}${missedText}`,
+    title: `${describeMonthDays(month)}: ${formatCount(nightCount, 'night')} with the paying parent${missedText}`,
     detail: names,
   };
 }
 
-function listNightEvents({ calendars }) {
+/** In the records' first year the band rises as nights accumulate, with no change in the care. */
+function createBandEvent(names, { date, band, nightCount }, firstRecordedDate) {
+  const coverageText =
+    firstRecordedDate > getWindowStart(date)
+      ? `. The records start on ${formatShortDay(firstRecordedDate)}, so they cover only part of those days.`
+      : '';
+  return {
+    date,
+    title: `Shared-care band on these records changes to ${band.label.toLowerCase()}`,
+    detail: `${names}: ${describeWindowCount(nightCount)}${coverageText}`,
+    isKeyEvent: true,
+  };
+}
+
+function listNightEvents({ calendars, summary }) {
   return calendars.flatMap(({ names, months, bandChanges }) => [
     ...months
       .filter(({ nightCount, missedCount }) => nightCount + missedCount > 0)
       .map((month) => createMonthEvent(names, month)),
-    ...bandChanges.map(({ date, band, nightCount }) => ({
-      date,
-      title: `Shared-care band on these records changes to ${band.label.toLowerCase()}`,
-      detail: `${names}: ${describeWindowCount(nightCount)}`,
-      isKeyEvent: true,
-    })),
+    ...bandChanges.map((change) => createBandEvent(names, change, summary.firstRecordedDate)),
   ]);
 }
 
@@ -44,6 +56,7 @@ function listPaymentEvents({ payment, title, date }) {
       id: receipt.transferId ?? receipt.id,
       date: receipt.date,
       title: `${formatPence(receipt.amountPence)} paid`,
+      detail: receipt.transferId && 'Part of a lump sum',
     })),
   ];
 }
@@ -68,7 +81,7 @@ const EVENT_LISTERS = {
   calls: ({ calls }) => calls.map(createCallEvent),
   document: (item) => [{ ...createItemEvent(item), isKeyEvent: item.document.kind === 'decision' }],
   letter: (item) => [createItemEvent(item)],
-  night: ({ date, title }) => [{ date, title }],
+  night: (item) => [createItemEvent(item)],
   payment: listPaymentEvents,
   call: ({ call }) => [createCallEvent(call)],
 };

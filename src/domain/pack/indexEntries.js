@@ -41,13 +41,21 @@ function describePayment({ payment }) {
   };
 }
 
+/** The cover counts 365 days, so the printed index says that this count is the period's. */
+function describeNightSchedule({ childTotals }) {
+  const nightCounts = formatNightCounts(childTotals.map((child) => child.nightCount));
+  const shortDescription = `${nightCounts} with the paying parent`;
+  return { description: `${shortDescription} in the period`, shortDescription };
+}
+
 // Descriptions never hold the user's own text, so the index can draw them in a standard font.
 const ITEM_DESCRIBERS = {
   chronology: () => ({ description: 'Events in this pack, in date order' }),
-  nights: ({ childTotals }) => ({
-    description: `${formatNightCounts(childTotals.map((child) => child.nightCount))} with the paying parent`,
+  nights: describeNightSchedule,
+  payments: ({ schedule }) => ({
+    description: `${formatCount(schedule.payments.length, 'payment')} due in the period`,
+    shortDescription: formatCount(schedule.payments.length, 'payment'),
   }),
-  payments: ({ schedule }) => ({ description: formatCount(schedule.payments.length, 'payment') }),
   calls: ({ calls }) => ({ description: formatCount(calls.length, 'call') }),
   document: describeDocument,
   letter: ({ letter }) => ({
@@ -55,7 +63,11 @@ const ITEM_DESCRIBERS = {
     description: describeLetterStatus(letter),
     date: letter.letterDate,
   }),
-  night: ({ id }) => ({ title: `Night of ${formatDay(id)}`, description: 'One night', date: id }),
+  night: ({ id, statusText }) => ({
+    title: `Night of ${formatDay(id)}`,
+    description: statusText,
+    date: id,
+  }),
   payment: describePayment,
   call: ({ call }) => ({
     title: getCallTitle(call),

@@ -1,4 +1,5 @@
-import { getMonthStart } from '../calendar.js';
+import { getMonthEnd, getMonthStart } from '../calendar.js';
+import { formatLongDay, formatMonth } from '../dates.js';
 import { groupBy } from '../groupBy.js';
 import { summarizeDays } from '../nightCalendar.js';
 import { findBandChanges, isCountedNight, isUserPayer } from '../sharedCare.js';
@@ -13,6 +14,23 @@ export function describeNightStatus({ status, withUser }, role) {
     missed: `Planned ${stay}, but did not happen`,
     planned: `Planned ${stay}, not confirmed`,
   }[status];
+}
+
+/** Describes all of one date's `nights` without naming a child. */
+export function describeDateStatus(nights, { role, children }) {
+  const statuses = new Set(nights.map((night) => describeNightStatus(night, role)));
+  const isUniform = statuses.size === 1 && nights.length === children.length;
+  return isUniform ? [...statuses][0] : 'Not the same for every child';
+}
+
+/** Formats as "May 2026", or as "10 to 31 May 2026" when the period holds only part of the month. */
+export function describeMonthDays({ monthStart, days }) {
+  const [firstDay, lastDay] = [days[0].date, days.at(-1).date];
+  if (firstDay === monthStart && lastDay === getMonthEnd(monthStart)) {
+    return formatMonth(monthStart);
+  }
+  const startText = firstDay === lastDay ? '' : `${Number(firstDay.slice(8))} to `;
+  return `${startText}${formatLongDay(lastDay)}`;
 }
 
 function listChildDays(child, nights, { caseRecord, fromDay, toDay }) {

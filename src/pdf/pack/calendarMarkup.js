@@ -1,6 +1,7 @@
 import { splitIntoWeeks, WEEKDAY_NAMES } from '../../domain/calendar.js';
 import { formatMonth } from '../../domain/dates.js';
 import { groupBy } from '../../domain/groupBy.js';
+import { describeMonthDays } from '../../domain/pack/nightSchedule.js';
 import { markup } from '../html.js';
 import { renderTable, renderTypedText } from './sharedMarkup.js';
 
@@ -13,13 +14,17 @@ const LEGEND_LABELS = {
   receiver: 'With the receiving parent',
 };
 
-export const COUNT_COLUMNS = [
-  'Nights with the paying parent',
-  'Recorded at the time',
-  'Added later',
-  'From a pattern',
-  'Did not happen',
-].map((heading) => ({ heading, className: 'number' }));
+/** The columns of a table of `listCountCells`, after a first column headed `labelHeading`. */
+export function listCountColumns(labelHeading) {
+  return [
+    { heading: labelHeading, widthPercent: 27 },
+    { heading: 'Nights with the paying parent', className: 'number', widthPercent: 18 },
+    { heading: 'Of which at the time', className: 'number', widthPercent: 13 },
+    { heading: 'Of which added later', className: 'number', widthPercent: 14 },
+    { heading: 'Of which from a pattern', className: 'number', widthPercent: 16 },
+    { heading: 'Did not happen', className: 'number', widthPercent: 12 },
+  ];
+}
 
 export function listCountCells({
   nightCount,
@@ -63,7 +68,7 @@ function renderLegend(months) {
       ([className, label]) =>
         markup`<span class="legend-entry"><span class="swatch ${className}">12</span>${label}</span>`,
     );
-  return markup`<div class="legend">${entries}</div>`;
+  return markup`<div class="legend">${entries}<span class="legend-entry">Unmarked: no stay recorded</span></div>`;
 }
 
 function sumCounts(months) {
@@ -76,7 +81,7 @@ function sumCounts(months) {
 function renderYear(names, year, months) {
   const rows = [
     ...months.map((month) => ({
-      cells: [formatMonth(month.monthStart), ...listCountCells(month)],
+      cells: [describeMonthDays(month), ...listCountCells(month)],
     })),
     {
       cells: ['Total', ...listCountCells(sumCounts(months))],
@@ -87,7 +92,7 @@ function renderYear(names, year, months) {
     <h2>${year}: ${renderTypedText(names)}</h2>
     ${renderLegend(months)}
     <div>${months.map(renderMonth)}</div>
-    ${renderTable([{ heading: 'Month', className: 'date' }, ...COUNT_COLUMNS], rows)}
+    ${renderTable(listCountColumns('Month'), rows)}
   </div>`;
 }
 

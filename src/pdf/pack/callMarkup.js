@@ -11,6 +11,12 @@ import {
   TIMING_COLUMN,
 } from './sharedMarkup.js';
 
+export const CALL_COLUMNS = [
+  { heading: 'Date and time', className: 'date', widthPercent: 19 },
+  { heading: 'Who, and what was said', widthPercent: 65 },
+  TIMING_COLUMN,
+];
+
 function describeCallTiming(call) {
   return describeEntryTiming(call, toDay(call.at));
 }
@@ -32,14 +38,9 @@ function createCallRow(call) {
 }
 
 export function renderCallSchedule(item) {
-  const columns = [
-    { heading: 'Date and time', className: 'date' },
-    { heading: 'Who, and what was said' },
-    TIMING_COLUMN,
-  ];
   const content =
     item.calls.length > 0
-      ? [renderTable(columns, item.calls.map(createCallRow)), renderTimingRemark()]
+      ? [renderTimingRemark(), renderTable(CALL_COLUMNS, item.calls.map(createCallRow))]
       : markup`<p>No calls were recorded in this period.</p>`;
   return markup`${renderItemHeading(item)}${content}`;
 }

@@ -9,10 +9,10 @@ import {
   renderTypedText,
 } from './sharedMarkup.js';
 
-const COLUMNS = [
-  { heading: 'Date', className: 'date' },
-  { heading: 'Event' },
-  { heading: 'Item', className: 'number' },
+export const CHRONOLOGY_COLUMNS = [
+  { heading: 'Date', className: 'date', widthPercent: 15 },
+  { heading: 'Event', widthPercent: 74 },
+  { heading: 'Item', className: 'number', widthPercent: 11 },
 ];
 
 function createEventRow({ date, title, detail, isKeyEvent, references }) {
@@ -32,8 +32,8 @@ function createEventRow({ date, title, detail, isKeyEvent, references }) {
 export function renderChronology(item, { items }) {
   const events = buildChronology(items);
   return markup`${renderItemHeading(item)}
-    ${events.length > 0 && renderTable(COLUMNS, events.map(createEventRow))}
     ${renderRemark(
       'This lists only the records and documents in this pack, including any dated outside the period. Decisions and changes of band are in bold.',
-    )}`;
+    )}
+    ${events.length > 0 && renderTable(CHRONOLOGY_COLUMNS, events.map(createEventRow))}`;
 }

@@ -1,12 +1,22 @@
 import { PACK_PURPOSES } from '../../content/packPurposes.js';
 import { markup } from '../html.js';
 import { LETTER_STYLES, renderLetterMarkup } from '../letterMarkup.js';
-import { renderCall, renderCallSchedule } from './callMarkup.js';
-import { renderChronology } from './chronologyMarkup.js';
+import { CALL_COLUMNS, renderCall, renderCallSchedule } from './callMarkup.js';
+import { CHRONOLOGY_COLUMNS, renderChronology } from './chronologyMarkup.js';
 import { renderCover, renderStatement } from './frontMarkup.js';
-import { renderNight, renderNightSchedule } from './nightMarkup.js';
+import {
+  NIGHT_COLUMNS,
+  renderNight,
+  renderNightSchedule,
+  renderNotableDates,
+} from './nightMarkup.js';
 import { PACK_STYLES } from './packStyles.js';
-import { renderPayment, renderPaymentSchedule } from './paymentMarkup.js';
+import {
+  LEDGER_COLUMNS,
+  RECEIPT_COLUMNS,
+  renderPayment,
+  renderPaymentSchedule,
+} from './paymentMarkup.js';
 
 // A guess at what fits one page. A wrong guess costs extra print jobs, never a wrong page number.
 const CHARACTERS_PER_LINE = 85;
@@ -24,27 +34,38 @@ function renderLetter({ reference, description, letter }, { includesContactDetai
     ${renderLetterMarkup(letter, { includesContactDetails })}`;
 }
 
-const PRINTED_TYPES = {
-  chronology: { renderItem: renderChronology },
-  nights: { renderItem: renderNightSchedule },
-  payments: { renderItem: renderPaymentSchedule },
-  calls: { renderItem: renderCallSchedule },
-  letter: { renderItem: renderLetter, getText: ({ letter }) => letter.body },
-  night: { renderItem: renderNight, getText: ({ note }) => note?.text ?? '' },
-  payment: { renderItem: renderPayment, getText: ({ payment }) => payment.note ?? '' },
-  call: { renderItem: renderCall, getText: ({ call }) => call.summary },
+function listNightParts({ notableDates }) {
+  const notesPart = { renderItem: renderNotableDates, tableColumns: NIGHT_COLUMNS };
+  return [{ renderItem: renderNightSchedule }, ...(notableDates.length > 0 ? [notesPart] : [])];
+}
+
+// Each returns an item's parts, as `assemblePack` describes them.
+const PART_LISTERS = {
+  chronology: () => [{ renderItem: renderChronology, tableColumns: CHRONOLOGY_COLUMNS }],
+  nights: listNightParts,
+  payments: () => [{ renderItem: renderPaymentSchedule, tableColumns: LEDGER_COLUMNS }],
+  calls: () => [{ renderItem: renderCallSchedule, tableColumns: CALL_COLUMNS }],
+  letter: ({ letter }) => [{ renderItem: renderLetter, isShort: isShortText(letter.body) }],
+  night: ({ note }) => [{ renderItem: renderNight, isShort: isShortText(note?.text ?? '') }],
+  payment: ({ payment }) => [
+    {
+      renderItem: renderPayment,
+      isShort: isShortText(payment.note ?? ''),
+      tableColumns: payment.receipts.length > 0 ? RECEIPT_COLUMNS : null,
+    },
+  ],
+  call: ({ call }) => [{ renderItem: renderCall, isShort: isShortText(call.summary) }],
 };
 
 function createEntry(item, content) {
   if (item.type === 'document') {
     return item;
   }
-  const { renderItem, getText } = PRINTED_TYPES[item.type];
-  return {
-    ...item,
+  const parts = PART_LISTERS[item.type](item).map(({ renderItem, ...part }) => ({
+    ...part,
     renderBody: () => renderItem(item, content),
-    isShort: Boolean(getText) && isShortText(getText(item)),
-  };
+  }));
+  return { ...item, parts };
 }
 
 /** Turns the result of `loadPackContent` into the input of `assemblePack`. */
@@ -53,12 +74,17 @@ export function createPackSections(content) {
     title: PACK_PURPOSES[content.purpose].coverTitle,
     styles: `${PACK_STYLES}${LETTER_STYLES}`,
     frontSections: [
-      { key: 'cover', title: 'Cover', isShort: true, renderBody: () => renderCover(content) },
+      {
+        key: 'cover',
+        title: 'Cover',
+        parts: [{ isShort: true, renderBody: () => renderCover(content) }],
+      },
       {
         key: 'statement',
         title: 'Statement',
-        isShort: isShortText(content.statement),
-        renderBody: () => renderStatement(content),
+        parts: [
+          { isShort: isShortText(content.statement), renderBody: () => renderStatement(content) },
+        ],
       },
     ],
     entries: content.items.map((item) => createEntry(item, content)),

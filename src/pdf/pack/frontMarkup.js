@@ -3,7 +3,7 @@ import { ROLE_LABELS } from '../../domain/caseLabels.js';
 import { formatLongDay } from '../../domain/dates.js';
 import { groupBy } from '../../domain/groupBy.js';
 import { formatPence } from '../../domain/money.js';
-import { describeCredit } from '../../domain/paymentLabels.js';
+import { describeBalance, splitAmountsDue } from '../../domain/pack/ledgerFigures.js';
 import { splitLines } from '../../domain/profileSchema.js';
 import { WINDOW_DAY_COUNT } from '../../domain/sharedCare.js';
 import { formatCount, formatList } from '../../domain/text.js';
@@ -29,16 +29,23 @@ function renderNightFigures({ summary, reference }) {
   );
 }
 
+/** The sentences add up to the closing balance, so that a reader can check them on the cover. */
 function renderPaymentFigure({ schedule, reference }) {
+  const { arrearsPence, creditPence, netPence, closingBalancePence } = schedule;
+  const { alreadyOwedPence, fellDuePence } = splitAmountsDue(schedule);
+  const earlierPence = schedule.openingBalancePence + alreadyOwedPence;
   const sentences = [
-    `As at ${formatLongDay(schedule.asAtDay)}`,
-    `${formatPence(schedule.totalDuePence)} fell due and ${formatPence(schedule.totalPaidPence)} was paid in the period`,
-    describeCredit(schedule),
+    `As at ${formatLongDay(schedule.asAtDay)}.`,
+    earlierPence !== 0 && `Brought forward: ${describeBalance(earlierPence)}.`,
+    `${formatPence(fellDuePence)} fell due and ${formatPence(schedule.totalPaidPence)} was paid in the period.`,
+    closingBalancePence !== netPence &&
+      `With amounts not yet late or paid in advance, the balance is ${describeBalance(closingBalancePence)}.`,
     `See item ${reference}.`,
   ];
+  const netText = creditPence > 0 ? ` · ${describeBalance(netPence)} after overpayments` : '';
   return renderFigure(
-    `${formatPence(schedule.arrearsPence)} in arrears`,
-    sentences.filter(Boolean).join('. '),
+    `${formatPence(arrearsPence)} in arrears${netText}`,
+    sentences.filter(Boolean).join(' '),
   );
 }
 
@@ -63,7 +70,7 @@ export function renderCover(content) {
     { label: 'Prepared by', value: profile.fullName },
     { label: 'Role', value: ROLE_LABELS[caseRecord.role] },
     ...(content.includesContactDetails ? listContactFacts(profile) : []),
-    { label: 'Case reference', value: caseRecord.serviceRef ?? profile.reference },
+    { label: 'Case reference', value: content.caseReference },
     {
       label: caseRecord.children.length === 1 ? 'Child' : 'Children',
       value: formatList(caseRecord.children.map(({ name }) => name)),

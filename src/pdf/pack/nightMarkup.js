@@ -1,5 +1,5 @@
 import { RATE_TABLE } from '../../content/rateTable.js';
-import { describeBandNights } from '../../content/rateText.js';
+import { describeBandNights, RATES } from '../../content/rateText.js';
 import { formatDay, formatLongDay } from '../../domain/dates.js';
 import { groupBy } from '../../domain/groupBy.js';
 import { describeEntryTiming, toNightEntry } from '../../domain/pack/entryTiming.js';
@@ -7,7 +7,7 @@ import { describeNightStatus } from '../../domain/pack/nightSchedule.js';
 import { WINDOW_DAY_COUNT } from '../../domain/sharedCare.js';
 import { formatList } from '../../domain/text.js';
 import { markup } from '../html.js';
-import { COUNT_COLUMNS, listCountCells, renderCalendars } from './calendarMarkup.js';
+import { listCountCells, listCountColumns, renderCalendars } from './calendarMarkup.js';
 import {
   renderDetail,
   renderItemHeading,
@@ -20,6 +20,13 @@ import {
 
 const PATTERN_SENTENCE =
   '“From a pattern” means filled in from the usual pattern of stays, not logged night by night.';
+const MISSED_SENTENCE = '“Did not happen” means planned but missed, and is in no other column.';
+
+export const NIGHT_COLUMNS = [
+  { heading: 'Night of', className: 'date', widthPercent: 19 },
+  { heading: 'What happened', widthPercent: 65 },
+  TIMING_COLUMN,
+];
 
 function describeCoverage({ coversFullYear, firstRecordedDate, endDate }) {
   if (coversFullYear) {
@@ -32,9 +39,9 @@ function describeCoverage({ coversFullYear, firstRecordedDate, endDate }) {
 
 function renderBands(summary) {
   const columns = [
-    { heading: 'Child' },
-    { heading: 'Nights with the paying parent', className: 'number' },
-    { heading: 'Band', className: 'number' },
+    { heading: 'Child', widthPercent: 50 },
+    { heading: 'Nights with the paying parent', className: 'number', widthPercent: 35 },
+    { heading: 'Band', className: 'number', widthPercent: 15 },
   ];
   const rows = summary.children.map(({ name, nightCount, band }) => ({
     cells: [renderTypedText(name), nightCount, band.label],
@@ -47,13 +54,26 @@ function renderBands(summary) {
     )}`;
 }
 
-function renderMethod() {
+function describeBandEffect({ children }) {
+  const bandsDiffer = children.some(({ band }) => band.label !== children[0].band.label);
+  const averaging = bandsDiffer
+    ? ' Where children are in different bands, their fractions are averaged.'
+    : '';
+  return `The band is the fraction by which maintenance at the basic or reduced rate is lowered. In the highest band it is lowered by a further ${RATES.topBandDeduction} a week for that child.${averaging}`;
+}
+
+function renderMethod(summary) {
+  const columns = [
+    { heading: 'Nights in a year', widthPercent: 85 },
+    { heading: 'Band', className: 'number', widthPercent: 15 },
+  ];
   const rows = RATE_TABLE.sharedCareBands.map((band) => ({
     cells: [describeBandNights(band), band.label],
   }));
   return markup`<div class="unbroken"><h2>How the band is counted</h2>
     <p>A night counts when the child stayed overnight with the paying parent, and it belongs to the date of its evening. Nights that were only planned, that did not happen or that were not recorded are not counted. The bands are those of the Child Support Act 1991, Schedule 1, paragraph 7. The service decides the band from the nights expected in the 12 months after a decision takes effect; this record shows the past pattern.</p>
-    ${renderTable([{ heading: 'Nights in a year' }, { heading: 'Band', className: 'number' }], rows)}
+    <p>${describeBandEffect(summary)}</p>
+    ${renderTable(columns, rows)}
   </div>`;
 }
 
@@ -82,12 +102,12 @@ function listDateRows({ date, nights, note }, { children, role }) {
 
 function renderDates(dates, caseRecord) {
   return renderTable(
-    [{ heading: 'Night of', className: 'date' }, { heading: 'What happened' }, TIMING_COLUMN],
+    NIGHT_COLUMNS,
     dates.flatMap((date) => listDateRows(date, caseRecord)),
   );
 }
 
-export function renderNightSchedule(item, { caseRecord }) {
+export function renderNightSchedule(item) {
   const { summary, childTotals, calendars, notableDates } = item;
   const totalRows = childTotals.map((child) => ({
     cells: [renderTypedText(child.name), ...listCountCells(child)],
@@ -95,12 +115,15 @@ export function renderNightSchedule(item, { caseRecord }) {
   return markup`${renderItemHeading(item)}
     ${renderBands(summary)}
     <h2>Totals from ${item.dateText}</h2>
-    ${renderTable([{ heading: 'Child', className: 'name' }, ...COUNT_COLUMNS], totalRows)}
-    ${renderTimingRemark(PATTERN_SENTENCE)}
-    ${renderMethod()}
-    ${calendars.map(renderCalendars)}
-    <h2>Missed nights and notes</h2>
-    ${notableDates.length > 0 ? renderDates(notableDates, caseRecord) : markup`<p>None were recorded in this period.</p>`}`;
+    ${renderTable(listCountColumns('Child'), totalRows)}
+    ${renderTimingRemark(PATTERN_SENTENCE, MISSED_SENTENCE)}
+    ${renderMethod(summary)}
+    ${notableDates.length === 0 && markup`<p>No missed nights or notes were recorded in this period.</p>`}
+    ${calendars.map(renderCalendars)}`;
+}
+
+export function renderNotableDates({ notableDates }, { caseRecord }) {
+  return markup`<h2 class="part-heading">Missed nights and notes</h2>${renderDates(notableDates, caseRecord)}`;
 }
 
 export function renderNight(item, { caseRecord }) {

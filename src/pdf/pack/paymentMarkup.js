@@ -1,6 +1,7 @@
 import { formatLongDay, formatShortDay } from '../../domain/dates.js';
 import { formatPence } from '../../domain/money.js';
 import { describeEntryTiming } from '../../domain/pack/entryTiming.js';
+import { describeAllocation, splitAmountsDue } from '../../domain/pack/ledgerFigures.js';
 import { PAYMENT_METHOD_LABELS } from '../../domain/paymentLabels.js';
 import { formatCount } from '../../domain/text.js';
 import { markup } from '../html.js';
@@ -19,13 +20,20 @@ const SOURCE_SENTENCE =
 const LATENESS_SENTENCE =
   'Days late run from the due date to the day the amount was paid in full, or to the last day shown if it is still short.';
 
-const LEDGER_COLUMNS = [
-  { heading: 'Date', className: 'date' },
-  { heading: 'Entry' },
-  { heading: 'Due', className: 'number' },
-  { heading: 'Paid', className: 'number' },
-  { heading: 'Days late', className: 'number' },
-  { heading: 'Balance', className: 'number' },
+export const LEDGER_COLUMNS = [
+  { heading: 'Date', className: 'date', widthPercent: 14 },
+  { heading: 'Entry', widthPercent: 19 },
+  { heading: 'Due', className: 'number', widthPercent: 13 },
+  { heading: 'Paid', className: 'number', widthPercent: 13 },
+  { heading: 'Days late', className: 'number', widthPercent: 11 },
+  { heading: 'Balance', className: 'number', widthPercent: 14 },
+  TIMING_COLUMN,
+];
+
+export const RECEIPT_COLUMNS = [
+  { heading: 'Date', className: 'date', widthPercent: 15 },
+  { heading: 'Entry', widthPercent: 49 },
+  { heading: 'Paid', className: 'number', widthPercent: 20 },
   TIMING_COLUMN,
 ];
 
@@ -37,37 +45,51 @@ function renderLabeledText(label, text) {
   return text && markup`${label}: ${renderTypedText(text)}`;
 }
 
-function renderTotals(schedule, rangeFrom) {
-  const asAtText = formatLongDay(schedule.asAtDay);
-  const balanceFacts = [
+function listBalanceFacts(schedule, rangeFrom) {
+  const { alreadyOwedPence, fellDuePence } = splitAmountsDue(schedule);
+  return [
     {
       label: `Opening balance on ${formatLongDay(rangeFrom)}`,
       value: formatPence(schedule.openingBalancePence),
     },
-    { label: 'Plus amounts due in the period', value: formatPence(schedule.totalDuePence) },
+    {
+      label: 'Plus arrears from before these records',
+      value: formatOptionalPence(alreadyOwedPence),
+    },
+    { label: 'Plus amounts due in the period', value: formatPence(fellDuePence) },
     { label: 'Less amounts paid in the period', value: formatPence(schedule.totalPaidPence) },
     {
-      label: `Closing balance on ${asAtText}`,
+      label: `Closing balance on ${formatLongDay(schedule.asAtDay)}`,
       value: formatPence(schedule.closingBalancePence),
       isEmphasized: true,
     },
-    {
-      label: 'Arrears: shortfalls on payments past their due date',
-      value: formatPence(schedule.arrearsPence),
-      isEmphasized: true,
-    },
+  ];
+}
+
+function renderTotals(schedule, rangeFrom) {
+  const balanceFacts = listBalanceFacts(schedule, rangeFrom);
+  const arrearsFact = {
+    label: 'Arrears: shortfalls on payments past their due date',
+    value: formatPence(schedule.arrearsPence),
+    isEmphasized: true,
+  };
+  const adjustmentFacts = [
     { label: 'Less credit from overpayments', value: formatOptionalPence(schedule.creditPence) },
     {
       label: 'Plus due on the last day, not yet late',
       value: formatOptionalPence(schedule.dueOnLastDayPence),
     },
     { label: 'Less paid in advance', value: formatOptionalPence(schedule.advancePence) },
-  ];
+  ].filter(({ value }) => value);
+  if (adjustmentFacts.length === 0) {
+    return renderFacts([...balanceFacts, arrearsFact], 'amounts');
+  }
   return markup`${renderFacts(balanceFacts, 'amounts')}
-    ${renderRemark('A positive balance is owed by the paying parent, and a negative balance is credit. The balance and the arrears include anything owed from before the period.')}`;
+    <h2>From the arrears to the closing balance</h2>
+    ${renderFacts([arrearsFact, ...adjustmentFacts, balanceFacts.at(-1)], 'amounts')}`;
 }
 
-function createDueRow({ date, balancePence }, payment) {
+function createDueRow({ date, balancePence }, payment, asAtDay) {
   return {
     cells: [
       formatShortDay(date),
@@ -79,14 +101,15 @@ function createDueRow({ date, balancePence }, payment) {
       describeEntryTiming(payment, date),
     ],
     details: [
-      payment.arrearsPence > 0 && `${formatPence(payment.arrearsPence)} of this is still unpaid`,
+      payment.arrearsPence > 0 &&
+        `${formatPence(payment.arrearsPence)} of this was unpaid on ${formatShortDay(asAtDay)}`,
       renderLabeledText('Note', payment.note),
     ],
   };
 }
 
-function createReceiptRow(line) {
-  const { date, paidPence, balancePence, paymentIds, reference } = line;
+function createReceiptRow(line, paymentsById) {
+  const { date, paidPence, balancePence, reference } = line;
   return {
     cells: [
       formatShortDay(date),
@@ -97,10 +120,7 @@ function createReceiptRow(line) {
       formatPence(balancePence),
       describeEntryTiming(line, date),
     ],
-    details: [
-      paymentIds.length > 1 && `A lump sum, put towards ${paymentIds.length} amounts due`,
-      renderLabeledText('Reference', reference),
-    ],
+    details: [describeAllocation(line, paymentsById), renderLabeledText('Reference', reference)],
   };
 }
 
@@ -108,8 +128,8 @@ function renderLedger(schedule, rangeFrom) {
   const paymentsById = new Map(schedule.payments.map((payment) => [payment.id, payment]));
   const lineRows = schedule.ledger.map((line) =>
     line.type === 'receipt'
-      ? createReceiptRow(line)
-      : createDueRow(line, paymentsById.get(line.id)),
+      ? createReceiptRow(line, paymentsById)
+      : createDueRow(line, paymentsById.get(line.id), schedule.asAtDay),
   );
   const createBalanceRow = (day, label, balancePence, totals = [null, null]) => ({
     cells: [formatShortDay(day), label, ...totals, null, formatPence(balancePence), null],
@@ -128,18 +148,13 @@ function renderLedger(schedule, rangeFrom) {
 export function renderPaymentSchedule(item, { rangeFrom }) {
   return markup`${renderItemHeading(item)}
     ${renderTotals(item.schedule, rangeFrom)}
+    ${renderRemark('A positive balance is owed by the paying parent, and a negative balance is credit. The balance and the arrears include anything owed from before the period.')}
     <h2>Every amount due and paid</h2>
-    ${renderLedger(item.schedule, rangeFrom)}
-    ${renderTimingRemark(SOURCE_SENTENCE, LATENESS_SENTENCE)}`;
+    ${renderTimingRemark(SOURCE_SENTENCE, LATENESS_SENTENCE)}
+    ${renderLedger(item.schedule, rangeFrom)}`;
 }
 
 function renderReceipts(receipts) {
-  const columns = [
-    { heading: 'Date', className: 'date' },
-    { heading: 'Entry' },
-    { heading: 'Paid', className: 'number' },
-    TIMING_COLUMN,
-  ];
   const rows = receipts.map((receipt) => ({
     cells: [
       formatShortDay(receipt.date),
@@ -149,7 +164,7 @@ function renderReceipts(receipts) {
     ],
     details: [renderLabeledText('Reference', receipt.reference)],
   }));
-  return markup`<h2>Money paid</h2>${renderTable(columns, rows)}`;
+  return markup`<h2>Money paid</h2>${renderTable(RECEIPT_COLUMNS, rows)}`;
 }
 
 export function renderPayment(item, { today }) {
@@ -166,8 +181,8 @@ export function renderPayment(item, { today }) {
   ];
   return markup`${renderItemHeading(item)}
     ${renderFacts(facts)}
-    ${payment.receipts.length > 0 && renderReceipts(payment.receipts)}
     ${renderTimingRemark(
       `This is one selected payment as it stood on ${formatLongDay(today)}, not the balance of the account.`,
-    )}`;
+    )}
+    ${payment.receipts.length > 0 && renderReceipts(payment.receipts)}`;
 }

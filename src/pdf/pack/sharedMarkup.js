@@ -26,24 +26,27 @@ export function renderItemHeading({ reference, title, dateText }) {
   return renderHeading({ eyebrow: `Item ${reference}`, title, subtitle: dateText });
 }
 
+/** Each row is a table of its own, because WebKit breaks a page inside a `tr` or a `tbody`. */
 function renderRow(columns, { cells, details = [], isEmphasized }) {
-  const renderCell = (cell, index) => markup`<td class="${columns[index].className}">${cell}</td>`;
+  const renderCell = ({ className, widthPercent }, index) =>
+    markup`<td class="${className}" style="width: ${widthPercent}%">${cells[index]}</td>`;
   const presentDetails = details.filter(Boolean);
   const detailRow =
     presentDetails.length > 0 &&
     markup`<tr><td></td><td colspan="${columns.length - 1}">${presentDetails.map(renderDetail)}</td></tr>`;
-  return markup`<tbody class="${isEmphasized && 'emphasis'}"><tr>${cells.map(renderCell)}</tr>${detailRow}</tbody>`;
+  return markup`<table class="data ${isEmphasized && 'emphasis'}"><tr>${columns.map(renderCell)}</tr>${detailRow}</table>`;
 }
 
 /**
- * `columns` are `{ heading, className }`, and `rows` are `{ cells, details, isEmphasized }`. A
- * row's `details` run under its cells. The heading row is a `thead`, which repeats on each page.
+ * `columns` are `{ heading, className, widthPercent }`, and `rows` are `{ cells, details,
+ * isEmphasized }`. A row's `details` run under its cells. `drawTableHeadings` repeats the headings.
  */
 export function renderTable(columns, rows) {
   const headings = columns.map(
-    ({ heading, className }) => markup`<th class="${className}">${heading}</th>`,
+    ({ heading, className, widthPercent }) =>
+      markup`<th class="${className}" style="width: ${widthPercent}%">${heading}</th>`,
   );
-  return markup`<table class="data"><thead><tr>${headings}</tr></thead>${rows.map((row) => renderRow(columns, row))}</table>`;
+  return markup`<table class="data"><tr>${headings}</tr></table>${rows.map((row) => renderRow(columns, row))}`;
 }
 
 /** Lists `{ label, value, isEmphasized }`, leaving out a null, undefined or false `value`. */
@@ -57,7 +60,7 @@ export function renderFacts(facts, className) {
   return markup`<table class="facts ${className}">${rows}</table>`;
 }
 
-export const TIMING_COLUMN = { heading: 'Recorded', className: 'timing' };
+export const TIMING_COLUMN = { heading: 'Recorded', className: 'timing', widthPercent: 16 };
 
 export function renderTimingRemark(...otherSentences) {
   return renderRemark(

@@ -6,24 +6,29 @@ import { createBuildControl } from './createBuildControl.js';
 import { createPdfWriter } from './createPdfWriter.js';
 import { createFooterLabel, drawFooter } from './drawFooter.js';
 import { drawIndexPage } from './drawIndexPage.js';
+import { drawTableHeadings } from './drawTableHeadings.js';
 import { layOutIndex } from './indexLayout.js';
 import { printIndexTitles } from './printIndexTitles.js';
-import { attributeFailure, printSections } from './printSections.js';
+import { attributeFailure, printParts } from './printSections.js';
 import { embedStandardFonts } from './standardFonts.js';
 
 const INDEX_SECTION = { key: 'index', title: 'Index' };
 
 // Shares of the progress bar. A print job of its own takes about as long as ten attached files.
-const LONG_SECTION_WEIGHT = 10;
-const SHORT_SECTION_WEIGHT = 2;
+const LONG_PART_WEIGHT = 10;
+const SHORT_PART_WEIGHT = 2;
 const FINISHING_WEIGHT = 4;
 
-function getProgressWeight({ files, isShort }) {
-  return files?.length ?? (isShort ? SHORT_SECTION_WEIGHT : LONG_SECTION_WEIGHT);
+function getPartWeight({ isShort }) {
+  return isShort ? SHORT_PART_WEIGHT : LONG_PART_WEIGHT;
+}
+
+function getSectionWeight({ files, parts }) {
+  return files?.length ?? parts.reduce((total, part) => total + getPartWeight(part), 0);
 }
 
 function createProgressReporter(sections, onProgress) {
-  const totalWeight = sections.reduce((total, section) => total + getProgressWeight(section), 0);
+  const totalWeight = sections.reduce((total, section) => total + getSectionWeight(section), 0);
   let completedWeight = 0;
   return (stage, weight = 0) => {
     completedWeight += weight;
@@ -44,31 +49,47 @@ async function addAttachments(build, section) {
   return pages;
 }
 
-/** Adds every page in order, the index still blank. Returns a Map from section to its pages. */
-async function addPages(build, { sections, styles, indexPageCount }) {
-  const { pdf, printer, writer, reportProgress } = build;
-  const printedPages = new Map();
-  await printSections({
+/** Returns a Map from each part of `sections` to its pages, which are not yet in the page tree. */
+async function printSectionParts(build, sections, styles) {
+  const { pdf, printer, fonts, writer, control, reportProgress } = build;
+  const pagesByPart = new Map();
+  await printParts({
     pdf,
     printer,
     styles,
-    sections: sections.filter((section) => section.renderBody),
-    async onPrinted(section, pages) {
-      printedPages.set(section, pages);
+    sheets: sections.flatMap((section) => (section.parts ?? []).map((part) => ({ section, part }))),
+    async onPrinted(part, pages) {
+      pagesByPart.set(part, pages);
       await writer.flushStreams();
-      reportProgress('records', getProgressWeight(section));
+      for (const page of part.tableColumns ? pages.slice(1) : []) {
+        drawTableHeadings(page, fonts, part.tableColumns);
+        await control.yieldToUi();
+      }
+      reportProgress('records', getPartWeight(part));
     },
   });
+  return pagesByPart;
+}
+
+/** Adds every page in order, the index still blank. Returns a Map from section to its pages. */
+async function addPages(build, { sections, styles, indexPageCount }) {
+  const pagesByPart = await printSectionParts(build, sections, styles);
+  const addPage = (page) => build.pdf.addPage(page);
   const pagesBySection = new Map();
   for (const section of sections) {
-    const unattachedPages =
-      printedPages.get(section) ?? Array(indexPageCount).fill([A4_PAGE.width, A4_PAGE.height]);
-    pagesBySection.set(
-      section,
-      section.files
-        ? await addAttachments(build, section)
-        : unattachedPages.map((page) => pdf.addPage(page)),
-    );
+    if (section.files) {
+      pagesBySection.set(section, await addAttachments(build, section));
+    } else if (section.parts) {
+      pagesBySection.set(
+        section,
+        section.parts.flatMap((part) => pagesByPart.get(part)).map(addPage),
+      );
+    } else {
+      pagesBySection.set(
+        section,
+        Array(indexPageCount).fill([A4_PAGE.width, A4_PAGE.height]).map(addPage),
+      );
+    }
   }
   return pagesBySection;
 }
@@ -122,8 +143,11 @@ async function createPdf({ title, createdAt }) {
  * Writes `frontSections`, an index of `entries` and then the entries to `fileWriter`, as one PDF
  * with page numbers and bookmarks. Resolves to `{ pageCount, sizeBytes }`.
  *
- * A section has a `key`, a `title`, and either `files` or `renderBody` and `isShort`. An entry also
- * has the `reference`, `description` and `dateText` of its index row.
+ * A section has a `key`, a `title`, and either `files` or `parts`. An entry also has the
+ * `reference`, `description` and `dateText` of its index row.
+ *
+ * A part is `{ renderBody, isShort, tableColumns }` and starts a new page. With `tableColumns`, its
+ * body must end with that table, and the table must start on its first page.
  */
 export async function assemblePack(pack, { printer, files, fileWriter, signal, onProgress }) {
   const { frontSections, entries, styles } = pack;

@@ -17,6 +17,7 @@ const INSETS = { horizontal: 18, vertical: 36 };
 const PHOTO_INSETS = { horizontal: 36, vertical: 44 };
 
 const FIXED_ICON_FLAGS = AnnotationFlags.NoZoom | AnnotationFlags.NoRotate;
+const HIDDEN_FLAGS = AnnotationFlags.Hidden | AnnotationFlags.NoView;
 
 function getVisibleRange(boxes, startKey, sizeKey) {
   const ranges = boxes.map((box) => [box[startKey], box[startKey] + box[sizeKey]]);
@@ -51,23 +52,36 @@ function isOutsideBox(annotation, { x, y, width, height }) {
   );
 }
 
+function getFlags(annotation) {
+  return annotation.lookup(PDFName.of('F'))?.asNumber() ?? 0;
+}
+
 /** A sticky note's icon ignores the page's scale and rotation, and can then cover the footer. */
 function convertNoteToStamp(annotation) {
   const subtypeKey = PDFName.of('Subtype');
   if (annotation.lookup(subtypeKey) === PDFName.of('Text') && annotation.has(PDFName.of('AP'))) {
     annotation.set(subtypeKey, PDFName.of('Stamp'));
-    const flags = annotation.lookup(PDFName.of('F'))?.asNumber() ?? 0;
-    annotation.set(PDFName.of('F'), annotation.context.obj(flags & ~FIXED_ICON_FLAGS));
+    annotation.set(
+      PDFName.of('F'),
+      annotation.context.obj(getFlags(annotation) & ~FIXED_ICON_FLAGS),
+    );
   }
 }
 
-/** Keeps annotations out of the new margins, which would show those that a crop had hidden. */
-function confineAnnotations({ node, doc: { context } }, box) {
+/**
+ * Removes what the parent cannot see on the page: hidden and cropped annotations, and pop-up
+ * comments. It runs on the source page, because an object that was copied stays in the file.
+ */
+function removeUnseenAnnotations(page) {
+  const { node, doc } = page;
+  const box = getVisibleBox(page);
   for (const ref of node.Annots().asArray()) {
-    const annotation = context.lookup(ref);
-    convertNoteToStamp(annotation);
-    if (isOutsideBox(annotation, box)) {
+    const annotation = doc.context.lookup(ref);
+    if (getFlags(annotation) & HIDDEN_FLAGS || isOutsideBox(annotation, box)) {
       node.removeAnnot(ref);
+    }
+    if (annotation.lookup(PDFName.of('Subtype')) !== PDFName.of('FreeText')) {
+      annotation.delete(PDFName.Contents);
     }
   }
 }
@@ -95,7 +109,10 @@ function fitPageToA4(page) {
     ]),
     registerContentStream(page.doc, [popGraphicsState()]),
   );
-  confineAnnotations(page, box);
+  page.node
+    .Annots()
+    .asArray()
+    .forEach((ref) => convertNoteToStamp(page.doc.context.lookup(ref)));
   page.scaleAnnotations(factor, factor);
   // Moving the sheet instead of the content keeps the annotations over the text that they mark.
   const sheet = [
@@ -110,7 +127,7 @@ function fitPageToA4(page) {
 }
 
 async function addPdfPages(pdf, bytes) {
-  const pages = await copyCleanPages(pdf, await loadSourcePdf(bytes));
+  const pages = await copyCleanPages(pdf, await loadSourcePdf(bytes), removeUnseenAnnotations);
   if (pages.length === 0) {
     throw new RangeError('An attached PDF must have at least one page, received 0');
   }

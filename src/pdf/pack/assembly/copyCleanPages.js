@@ -9,9 +9,13 @@ export function loadSourcePdf(bytes) {
   });
 }
 
-/** Copies what is visible on each page of `sourcePdf` into `pdf`. The caller adds the pages. */
-export async function copyCleanPages(pdf, sourcePdf) {
+/**
+ * Copies what is visible on each page of `sourcePdf` into `pdf`, after `editSourcePage(page)`. The
+ * caller adds the pages.
+ */
+export async function copyCleanPages(pdf, sourcePdf, editSourcePage = () => {}) {
   sanitizePdfPages(sourcePdf);
+  sourcePdf.getPages().forEach(editSourcePage);
   const pages = await pdf.copyPages(sourcePdf, sourcePdf.getPageIndices());
   for (const { node } of pages) {
     // Source pages may share one array of content streams, and each gets its own footer.

@@ -1,3 +1,4 @@
+import { drawRule } from './drawRule.js';
 import {
   FIRST_ROW_TOP_Y,
   INDEX_COLUMNS,
@@ -11,11 +12,6 @@ import { getInk } from './standardFonts.js';
 const HEADING_FONT_SIZE = 17;
 const SMALL_FONT_SIZE = 9;
 const { referenceX, titleX, dateX, rightX } = INDEX_COLUMNS;
-
-function drawRule(page, y, thickness, colorName) {
-  const color = getInk(colorName);
-  page.drawLine({ start: { x: referenceX, y }, end: { x: rightX, y }, thickness, color });
-}
 
 function drawRightAlignedText(page, text, options) {
   const x = rightX - options.font.widthOfTextAtSize(text, options.size);

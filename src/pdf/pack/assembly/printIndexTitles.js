@@ -1,9 +1,9 @@
 import { markup } from '../../html.js';
-import { A4_PAGE, PAGE_MARGINS } from '../../pageGeometry.js';
+import { PAGE_MARGINS } from '../../pageGeometry.js';
+import { PRINTABLE_WIDTH } from '../packStyles.js';
 import { INDEX_COLUMNS, INDEX_FONT_SIZE, INDEX_LINE_HEIGHT, ROW_PADDING } from './indexLayout.js';
 import { printSheets } from './printSections.js';
 
-const PRINTABLE_WIDTH = A4_PAGE.width - PAGE_MARGINS.left - PAGE_MARGINS.right;
 const TITLE_STYLES = `svg { display: block; width: 100%; font-size: ${INDEX_FONT_SIZE}px; }`;
 
 /** The viewBox makes one SVG unit one PDF point, however the web view scales CSS units. */

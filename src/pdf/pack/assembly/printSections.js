@@ -31,40 +31,37 @@ export async function attributeFailure(section, errorCode, task) {
   }
 }
 
-function createBatches(sections) {
-  const shortSections = sections.filter((section) => section.isShort);
+function createBatches(sheets) {
+  const shortSheets = sheets.filter(({ part }) => part.isShort);
   const batches = [];
-  for (let index = 0; index < shortSections.length; index += MAX_BATCH_SIZE) {
-    batches.push(shortSections.slice(index, index + MAX_BATCH_SIZE));
+  for (let index = 0; index < shortSheets.length; index += MAX_BATCH_SIZE) {
+    batches.push(shortSheets.slice(index, index + MAX_BATCH_SIZE));
   }
-  return [
-    ...batches,
-    ...sections.filter((section) => !section.isShort).map((section) => [section]),
-  ];
+  return [...batches, ...sheets.filter(({ part }) => !part.isShort).map((sheet) => [sheet])];
 }
 
 /**
- * Prints each section's `renderBody()` and calls `onPrinted(section, pages)` with its pages, copied
- * into `pdf`.
+ * For each `{ section, part }` of `sheets`, prints `part.renderBody()` and calls
+ * `onPrinted(part, pages)` with its pages, copied into `pdf`.
  *
- * Print jobs are slow on a phone, so sections marked `isShort` share one. Each starts a new page,
- * so as many pages as sections proves that each took exactly one, whatever the web view's layout.
- * Any other result, or a failure, splits the job in two.
+ * Print jobs are slow on a phone, so parts marked `isShort` share one. Each starts a new page, so
+ * as many pages as parts proves that each took exactly one, whatever the web view's layout. Any
+ * other result, or a failure, splits the job in two.
  */
-export async function printSections({ pdf, printer, styles, sections, onPrinted }) {
+export async function printParts({ pdf, printer, styles, sheets, onPrinted }) {
   function printBatch(batch) {
-    return attributeFailure(batch[0], 'packPrintFailed', () =>
+    return attributeFailure(batch[0].section, 'packPrintFailed', () =>
       printSheets(
         printer,
         styles,
-        batch.map((section) => section.renderBody()),
+        batch.map(({ part }) => part.renderBody()),
       ),
     );
   }
 
   async function addBatch(batch) {
     if (batch.length === 1) {
-      await onPrinted(batch[0], await copyCleanPages(pdf, await printBatch(batch)));
+      await onPrinted(batch[0].part, await copyCleanPages(pdf, await printBatch(batch)));
       return;
     }
     const printedPdf = await printBatch(batch).catch((error) => {
@@ -75,7 +72,7 @@ export async function printSections({ pdf, printer, styles, sections, onPrinted 
     });
     if (printedPdf?.getPageCount() === batch.length) {
       for (const [index, page] of (await copyCleanPages(pdf, printedPdf)).entries()) {
-        await onPrinted(batch[index], [page]);
+        await onPrinted(batch[index].part, [page]);
       }
       return;
     }
@@ -84,7 +81,7 @@ export async function printSections({ pdf, printer, styles, sections, onPrinted 
     await addBatch(batch.slice(middleIndex));
   }
 
-  for (const batch of createBatches(sections)) {
+  for (const batch of createBatches(sheets)) {
     await addBatch(batch);
   }
 }

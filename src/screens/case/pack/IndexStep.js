@@ -49,7 +49,7 @@ function IndexPreview({ draft, preview, saveError, onChange, onBuild }) {
   const privacyControls = !isReordering && (
     <PrivacyControls
       includesContactDetails={draft.includesContactDetails}
-      documentCount={preview.documentCount}
+      preview={preview}
       onChange={(includesContactDetails) => onChange({ includesContactDetails })}
     />
   );

@@ -68,16 +68,22 @@ export function PackWarnings({ preview, onEditStatement }) {
   );
 }
 
-function describeDisclosure(includesContactDetails, documentCount) {
+function describeDisclosure(includesContactDetails, { documentCount, isTextChecked }) {
   if (includesContactDetails) {
     return 'Your address, phone and email will be on the cover and in your letters.';
   }
-  return documentCount > 0
-    ? 'Tallykeep adds no address, phone or email, but the documents you attach may show them. Check each one.'
-    : 'Tallykeep adds no address, phone or email.';
+  return [
+    'Tallykeep adds no address, phone or email.',
+    !isTextChecked &&
+      "They aren't in your profile, so check your statement and notes for them yourself.",
+    documentCount > 0 &&
+      'Attached documents may show them, even under a drawn-on box. Check each one.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
-export function PrivacyControls({ includesContactDetails, documentCount, onChange }) {
+export function PrivacyControls({ includesContactDetails, preview, onChange }) {
   const { canEdit } = usePlanAccess();
   return (
     <>
@@ -85,7 +91,7 @@ export function PrivacyControls({ includesContactDetails, documentCount, onChang
         tone="warning"
         icon="eye"
         title="The other parent may see this"
-        message={`Tribunals copy evidence to both parents. ${describeDisclosure(includesContactDetails, documentCount)}`}
+        message={`Tribunals copy evidence to both parents. ${describeDisclosure(includesContactDetails, preview)}`}
       />
       <RowGroup>
         <SwitchRow
