@@ -30,19 +30,20 @@ function rejectDuplicateNames(children, refinement) {
   });
 }
 
+/** The keys follow the form's order, because the form reports and focuses the first error. */
 export function createCaseSchema(today) {
   return z.object({
-    nickname: createRequiredTextSchema('Give this case a name.', 40),
     role: z.enum(['payer', 'receiver'], 'Choose whether you pay or receive.'),
-    serviceRef: createOptionalTextSchema(40),
-    otherParentLabel: createOptionalTextSchema(40).transform(
-      (label) => label ?? DEFAULT_OTHER_PARENT_LABEL,
-    ),
     children: z
       .array(createChildSchema(today))
       .min(1, 'Add at least one child.')
       .max(MAX_CHILD_COUNT, `A case can have up to ${MAX_CHILD_COUNT} children.`)
       .superRefine(rejectDuplicateNames),
+    nickname: createRequiredTextSchema('Give this case a name.', 40),
+    otherParentLabel: createOptionalTextSchema(40).transform(
+      (label) => label ?? DEFAULT_OTHER_PARENT_LABEL,
+    ),
+    serviceRef: createOptionalTextSchema(40),
   });
 }
 

@@ -34,7 +34,7 @@ test('restored records are viewable without a plan', async () => {
 test('a banner says that editing needs a plan', async () => {
   await openRestoredCalls();
 
-  expect(screen.getByText(/Editing and exporting need a plan/)).toBeOnTheScreen();
+  expect(screen.getByText(/need a plan to edit or export/)).toBeOnTheScreen();
 });
 
 test('adding a record opens the paywall', async () => {

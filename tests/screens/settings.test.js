@@ -104,6 +104,16 @@ describe('cases', () => {
     expect(screen.getByRole('button', { name: 'Switch case, now Mia' })).toBeOnTheScreen();
   });
 
+  test('an empty form reports its topmost field first', async () => {
+    const { context } = await createContextWithCase();
+    await openSettingsRow(context, 'Cases');
+    await pressButton('Add a case');
+
+    await pressButton('Create case');
+
+    expect(screen.getByText('Check above: Choose whether you pay or receive.')).toBeOnTheScreen();
+  });
+
   test('the switcher changes the active case', async () => {
     await renderApp(await createContextWithTwoCases());
     await pressButton(/^Switch case/);

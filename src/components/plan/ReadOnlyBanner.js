@@ -20,7 +20,7 @@ const BANNERS = {
   },
   unsubscribed: {
     icon: 'lock-closed',
-    message: 'You can read your records. Editing and exporting need a plan.',
+    message: 'You can read, but need a plan to edit or export.',
     actionLabel: 'See plans',
   },
   unconfirmed: {

@@ -120,6 +120,8 @@ export const SCENES = [
       await pressButton(page, 'Back');
       await pressButton(page, /^Switch case/);
       await captureScreen('cases-switcher');
+      await pressButton(page, 'Close');
+      await captureScreen('cases-archived-in-use');
     },
   },
 ];
