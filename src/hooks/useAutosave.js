@@ -69,7 +69,8 @@ export function useAutosave(saveValue) {
 
   usePreventRemove(error !== null, async ({ data }) => {
     const [retry] = await Promise.allSettled([flushSave()]);
-    if (retry.status === 'fulfilled' || (await confirm(DISCARD_QUESTION))) {
+    const isDeleted = retry.reason?.code === 'recordNotFound';
+    if (retry.status === 'fulfilled' || isDeleted || (await confirm(DISCARD_QUESTION))) {
       navigation.dispatch(data.action);
     }
   });

@@ -31,11 +31,11 @@ async function changePlanState({ context }, planState) {
   await flushUpdates();
 }
 
-async function openNewComplaint() {
+async function openNewLetter(templateName) {
   await renderApp((await createLetterContext()).context);
   await openTabs('Case', 'Letters');
   await pressButton('Write a letter');
-  await pressButton(/^Complaint,/);
+  await pressButton(templateName);
 }
 
 async function openCompleteDraft(planState = 'active') {
@@ -46,15 +46,21 @@ async function openCompleteDraft(planState = 'active') {
 }
 
 test('a missing answer is asked for under its field', async () => {
-  await openNewComplaint();
+  await openNewLetter(/^Complaint,/);
 
   await pressButton('Read the letter');
 
   expect(await screen.findByText('Say how this has affected you.')).toBeOnTheScreen();
 });
 
+test('a new letter whose defaults are complete still starts at its questions', async () => {
+  await openNewLetter(/^Arrears query,/);
+
+  expect(await screen.findByLabelText('What looks wrong?')).toBeOnTheScreen();
+});
+
 test('an answer survives leaving the screen at once', async () => {
-  await openNewComplaint();
+  await openNewLetter(/^Complaint,/);
   await fillField('How has it affected you?', 'Lost pay.');
 
   await pressButton('Back');
@@ -111,6 +117,17 @@ test('deleted text can be replaced with the suggested wording', async () => {
 });
 
 describe('autosave', () => {
+  test('lets a deleted letter close despite text that could not be saved', async () => {
+    await openCompleteDraft();
+    await fillField('Letter text', 'a'.repeat(50_001));
+    await pressButton('Share PDF');
+
+    await pressButton('Delete letter');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No letters yet')).toBeOnTheScreen();
+  });
+
   test('saves during typing that never pauses', async () => {
     const { letterArguments } = await openCompleteDraft();
 

@@ -10,21 +10,21 @@ import { LetterDetailsStep } from './LetterDetailsStep.js';
 import { LetterReader } from './LetterReader.js';
 import { LetterTextStep } from './LetterTextStep.js';
 
-function getInitialStep(letter, canEdit) {
+function getInitialStep(letter, { canEdit, isNew }) {
   if (letter.status === 'final' || !canEdit) {
     return 'reader';
   }
-  return listLetterProblems(letter).length > 0 ? 'details' : 'text';
+  return isNew || listLetterProblems(letter).length > 0 ? 'details' : 'text';
 }
 
 const STEP_COMPONENTS = { details: LetterDetailsStep, text: LetterTextStep, reader: LetterReader };
 
-function LetterEditor({ initialState }) {
+function LetterEditor({ initialState, isNew }) {
   const context = useServiceContext();
   const { canEdit } = usePlanAccess();
   const [{ step, visitCount, ...letterState }, setEditorState] = useState(() => ({
     ...initialState,
-    step: getInitialStep(initialState.letter, canEdit),
+    step: getInitialStep(initialState.letter, { canEdit, isNew }),
     visitCount: 0,
   }));
   const { caseId, id: letterId } = letterState.letter;
@@ -42,13 +42,14 @@ function LetterEditor({ initialState }) {
   return <Step key={visitCount} {...letterState} openStep={openStep} />;
 }
 
+/** An `isNew` param starts at the questions, even when their defaults make a complete letter. */
 export function LetterEditorScreen({ route }) {
   const query = useServiceQuery(getLetterState, [useCase().id, route.params.letterId], {
     reloadOnChange: false,
   });
   return (
     <QueryScreen title="Letter" query={query}>
-      {(state) => <LetterEditor initialState={state} />}
+      {(state) => <LetterEditor initialState={state} isNew={route.params.isNew} />}
     </QueryScreen>
   );
 }

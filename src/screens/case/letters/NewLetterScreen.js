@@ -37,11 +37,11 @@ function DecisionSheet({ decisions, onChoose, onClose }) {
 }
 
 // A draft leads here through its guidance link, and two editors would overwrite each other's text.
-function openEditor(navigation, letterId) {
+function openEditor(navigation, { letterId, isNew }) {
   const { routes } = navigation.getState();
   const editorIndex = routes.findIndex(({ params }) => params?.letterId === letterId);
   if (editorIndex === -1) {
-    navigation.replace('LetterEditor', { letterId });
+    navigation.replace('LetterEditor', { letterId, isNew });
   } else {
     navigation.pop(routes.length - 1 - editorIndex);
   }
@@ -60,7 +60,9 @@ export function NewLetterScreen({ navigation, route }) {
     const candidates = needsDecision ? await listChallengeableDecisions(context, caseId) : [];
     setDecisions(candidates);
     if (candidates.length === 0) {
-      openEditor(navigation, await startLetter(context, caseId, { templateKey, documentId }));
+      const letterId = await startLetter(context, caseId, { templateKey, documentId });
+      // A decision may already have had its draft.
+      openEditor(navigation, { letterId, isNew: !documentId });
     }
   });
 
