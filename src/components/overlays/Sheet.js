@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     padding: SPACING.page,
     paddingBottom: SPACING.gap,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
 });
