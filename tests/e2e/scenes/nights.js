@@ -9,7 +9,7 @@ import {
   pressControl,
 } from '../support/preview.js';
 
-function restartOn(page, time) {
+function restartAppAt(page, time) {
   return page.evaluate((nextTime) => {
     globalThis.tallykeepDev.adapters.clock.setTime(nextTime);
     return globalThis.tallykeepDev.setPlanState('active');
@@ -21,7 +21,13 @@ export const SCENES = [
     name: 'nights of a payer',
     setup: { demoCase: { role: 'payer' } },
     async visitScreens(page, captureScreen) {
+      await openTabs(page, 'Case', 'Timeline');
+      await getButton(page, /^£400.00 due/)
+        .first()
+        .waitFor();
+      await captureScreen('timeline');
       await openTabs(page, 'Records');
+      await getButton(page, /^Mon 4 Jan/).waitFor();
       await captureScreen('nights-month');
       await longPressDay(page, 'Mon 4 Jan');
       await pressDay(page, 'Thu 7 Jan');
@@ -41,11 +47,7 @@ export const SCENES = [
       await fillField(page, 'Note', 'Cancelled by text that afternoon.');
       await pressButton(page, 'Save');
       await captureScreen('nights-missed');
-      await openTabs(page, 'Case', 'Timeline');
-      // axe-core skips the clipped half of a row, and then reports that its label does not match.
-      await getButton(page, /days left$/).evaluate((row) => row.scrollIntoView({ block: 'end' }));
-      await captureScreen('timeline');
-      await restartOn(page, '2027-01-25T10:00:00Z');
+      await restartAppAt(page, '2027-01-25T10:00:00Z');
       await captureScreen('home-planned-nights');
       await pressButton(page, 'Review');
       await pressControl(page, 'checkbox', /^Wed 20 Jan/);
@@ -83,6 +85,16 @@ export const SCENES = [
       await openTabs(page, 'Case');
       await pressControl(page, 'radio', 'Nights');
       await captureScreen('timeline-band-changes');
+      await openTabs(page, 'Home');
+      await pressButton(page, 'Add payment');
+      await pickDate(page, 'Date due', '2027-01-04');
+      await fillField(page, 'Amount due', '100,000');
+      await pressButton(page, 'Save');
+      await openTabs(page, 'Case');
+      await pressControl(page, 'radio', 'Payments');
+      await captureScreen('timeline-largest-amount');
+      await openTabs(page, 'Records', 'Reminders');
+      await captureScreen('reminders-largest-amount');
     },
   },
   {
@@ -92,7 +104,9 @@ export const SCENES = [
       await openTabs(page, 'Records');
       await pickDate(page, 'In the last 365 days', '2026-06-30');
       await captureScreen('nights-read-only');
-      await pressDay(page, 'Fri 8 Jan');
+      await pressButton(page, 'Year view');
+      await pressButton(page, /^Nov 2026/);
+      await pressButton(page, /has a note$/);
       await captureScreen('nights-sheet-read-only');
     },
   },

@@ -54,7 +54,10 @@ export const SCENES = [
       await pressControl(page, 'radio', 'Done');
       await getButton(page, /^Upload bank statements/).waitFor();
       await captureScreen('reminders-done');
+      await page.evaluate(() => globalThis.tallykeepDev.adapters.notifier.setPermission('denied'));
       await pressButton(page, 'Add a reminder');
+      await getButton(page, 'Open phone settings').scrollIntoViewIfNeeded();
+      await captureScreen('reminder-editor-denied');
       await pressButton(page, 'Link a record');
       await getButton(page, 'Show older').waitFor();
       await captureScreen('reminder-link-picker');
