@@ -104,8 +104,7 @@ export const SCENES = [
       await openTabs(page, 'Records');
       await pickDate(page, 'In the last 365 days', '2026-06-30');
       await captureScreen('nights-read-only');
-      await pressButton(page, 'Year view');
-      await pressButton(page, /^Nov 2026/);
+      await pressButton(page, 'Previous month');
       await pressButton(page, /has a note$/);
       await captureScreen('nights-sheet-read-only');
     },

@@ -1,4 +1,4 @@
-import { getButton, openTabs, pressButton, pressControl } from './preview.js';
+import { getButton, openTabs, pressButton, pressControl, waitUntilIdle } from './preview.js';
 
 const LONG_PRESS_DURATION_MS = 900;
 
@@ -16,6 +16,8 @@ export function longPressDay(page, dayText) {
 /** Applies a preset to the last 12 months, for every child but `excludedChildNames`. */
 export async function applyUsualPattern(page, presetLabel, excludedChildNames = []) {
   await openTabs(page, 'Records', 'Nights');
+  // A reload after an earlier pattern changes the header's height, which moves the button.
+  await waitUntilIdle(page);
   await pressButton(page, 'Usual pattern');
   await pressControl(page, 'radio', presetLabel);
   for (const name of excludedChildNames) {
