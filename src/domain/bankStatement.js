@@ -15,7 +15,6 @@ export const MAX_STATEMENT_BYTES = 10 * BYTES_PER_MEGABYTE;
 const DELIMITERS = [',', ';', '\t'];
 const HEADING_SEARCH_ROW_COUNT = 30;
 const SIGNATURE_LENGTH = 2000;
-const DECODE_CHUNK_BYTES = 500_000;
 
 // The other downloads that banks offer, by how their decoded text starts.
 const UNSUPPORTED_FORMATS = [
@@ -47,19 +46,6 @@ function assertCsvText(text) {
       details: { format },
     });
   }
-}
-
-/** Expo's TextDecoder is written in JavaScript, and takes over a second for the largest file. */
-function* decodeText(bytes) {
-  const decoder = new TextDecoder();
-  const parts = [];
-  for (let startIndex = 0; startIndex < bytes.length; startIndex += DECODE_CHUNK_BYTES) {
-    const endIndex = startIndex + DECODE_CHUNK_BYTES;
-    const stream = endIndex < bytes.length;
-    parts.push(decoder.decode(bytes.subarray(startIndex, endIndex), { stream }));
-    yield 0;
-  }
-  return parts.join('').replace(/\r\n?/g, '\n');
 }
 
 function findLayout(text) {
@@ -143,7 +129,7 @@ function isTransactionRow(cells, columns) {
 /** The incremental task behind `parseBankStatement`. */
 export function* readBankStatement(bytes) {
   assertStatementSize(bytes.length);
-  const text = yield* decodeText(bytes);
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
   assertCsvText(text);
   const { delimiter, columns, headingIndex } = findLayout(text);
   const transactions = [];
