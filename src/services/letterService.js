@@ -14,10 +14,7 @@ import { getToday } from './recordStamps.js';
 
 export function listLetters(context, caseId, limit) {
   return context.database.read((connection) =>
-    letterRepository.listRecords(connection, caseId, {
-      order: 'status, letterDate DESC, createdAt DESC',
-      limit,
-    }),
+    letterRepository.listSummaries(connection, caseId, limit),
   );
 }
 

@@ -57,7 +57,7 @@ export function getSpecialArguments(rows) {
       searchDocuments: [[{ searchText: 'e' }, LIMIT]],
       listByDeadline: [[PERIOD.fromDay]],
     },
-    letterRepository: { findDecisionDraft: [[documentId]] },
+    letterRepository: { findDecisionDraft: [[documentId]], listSummaries: [[LIMIT]] },
     linkedRecordRepository: {
       findLinkedRecord: linkedTypes.map((linkedType) => [
         { linkedType, linkedId: getValues(LINKED_TABLES[linkedType])[0] },
