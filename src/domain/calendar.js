@@ -25,7 +25,7 @@ export function fromDayNumber(dayNumber) {
 }
 
 /** Returns 0 for Monday to 6 for Sunday. */
-export function getWeekdayIndex(day) {
+function getWeekdayIndex(day) {
   return (new Date(day).getUTCDay() + 6) % DAYS_PER_WEEK;
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createRequiredTextSchema, timestampSchema } from './fieldSchemas.js';
 
-export const MAX_REMINDER_TITLE_LENGTH = 200;
+const MAX_REMINDER_TITLE_LENGTH = 200;
 
 const MAX_ALERT_MINUTES_BEFORE = 365 * 24 * 60;
 const ALERT_MESSAGE = 'Choose when to be alerted.';

@@ -62,7 +62,7 @@ function ReminderForm({ title, reminderId, input }) {
         name="title"
         component={TextField}
         label="Title"
-        placeholder="What do you need to do?"
+        placeholder="What to do"
       />
       {reminderId && (
         <RowGroup>
