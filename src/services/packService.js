@@ -1,8 +1,7 @@
 import { PACK_PURPOSES } from '../content/packPurposes.js';
 import { packRepository } from '../database/repositories/packRepository.js';
 import { formatShortDay, toDay } from '../domain/dates.js';
-import { getTemporaryPath } from '../domain/storagePaths.js';
-import { createFileName } from './exportService.js';
+import { createExportPath } from './exportService.js';
 import { getPackDraft, savePackDraft } from './packDraftService.js';
 import { assertCanEdit } from './planService.js';
 
@@ -27,7 +26,7 @@ export async function sharePack(context, caseId, packId) {
   assertCanEdit(context);
   const { purpose, createdAt, filePath } = await getPack(context, caseId, packId);
   const title = `${PACK_PURPOSES[purpose].coverTitle} ${formatShortDay(toDay(createdAt))}`;
-  const path = `${getTemporaryPath(context.generateId())}/${createFileName(title, 'pdf')}`;
+  const path = createExportPath(context, title);
   await context.files.copyFile(filePath, path);
   await context.sharing.shareFile({ path, mimeType: 'application/pdf', title });
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setPlanState } from '../../dev/node/createNodeContext.js';
 import { documentFileRepository } from '../../src/database/repositories/documentFileRepository.js';
 import { getDocument } from '../../src/services/documentService.js';
@@ -154,6 +154,18 @@ test('moving an item changes its reference', async () => {
   await pressButton('Done');
 
   expect(await screen.findByRole('button', { name: /^Scan, .*, A1$/ })).toBeOnTheScreen();
+});
+
+test('an item that is left out leaves the index before the preview has reloaded', async () => {
+  const fixture = await createLetterContext();
+  await openDraft(fixture, { itemRefs: [CALLS, await addDocumentItem(fixture, 'Scan')] });
+  await pressButton(/^Scan, /);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Leave out of this pack' }));
+  const rowBeforeReload = screen.queryByText('Scan', { includeHiddenElements: true });
+  await flushUpdates();
+
+  expect(rowBeforeReload).toBeNull();
 });
 
 test("Android's back button returns to the previous step", async () => {

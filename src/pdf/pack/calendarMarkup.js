@@ -88,7 +88,7 @@ function renderYear(names, year, months) {
       isEmphasized: true,
     },
   ];
-  return markup`<div class="year unbroken">
+  return markup`<div class="year">
     <h2>${year}: ${renderTypedText(names)}</h2>
     ${renderLegend(months)}
     <div>${months.map(renderMonth)}</div>
@@ -96,7 +96,10 @@ function renderYear(names, year, months) {
   </div>`;
 }
 
-/** A calendar and the monthly totals for each year of one of a night schedule's `calendars`. */
+/**
+ * A calendar and the monthly totals for each year of one of a night schedule's `calendars`. Each
+ * year starts a page, because WebKit ignores `break-inside` on a block that nearly fills one.
+ */
 export function renderCalendars({ names, months }) {
   return [...groupBy(months, ({ monthStart }) => monthStart.slice(0, 4))].map(
     ([year, yearMonths]) => renderYear(names, year, yearMonths),

@@ -53,6 +53,8 @@ table { width: 100%; border-collapse: collapse; }
 .signature .line { border-bottom: 0.75pt solid ${text}; }
 .signature table { width: 70%; }
 
+.year { break-before: page; page-break-before: always; }
+.year h2, .part-heading { margin-top: 0; }
 .year .data td { padding-top: 1.5pt; padding-bottom: 1.5pt; }
 .month { display: inline-block; width: 22.6%; margin: 0 2.3% 8pt 0; vertical-align: top; }
 .month table { table-layout: fixed; border-collapse: separate; border-spacing: 1pt; font-size: 7.5pt; line-height: 1; }
@@ -68,6 +70,5 @@ table { width: 100%; border-collapse: collapse; }
 .missed { border: 0.75pt dashed ${text}; text-decoration: line-through; }
 .receiver { text-decoration: underline; }
 
-.part-heading { margin-top: 0; }
 .item-label { margin-bottom: 10pt; }
 `;

@@ -21,12 +21,12 @@ const LATENESS_SENTENCE =
   'Days late run from the due date to the day the amount was paid in full, or to the last day shown if it is still short.';
 
 export const LEDGER_COLUMNS = [
-  { heading: 'Date', className: 'date', widthPercent: 14 },
-  { heading: 'Entry', widthPercent: 19 },
+  { heading: 'Date', className: 'date', widthPercent: 13.5 },
+  { heading: 'Entry', widthPercent: 20 },
   { heading: 'Due', className: 'number', widthPercent: 13 },
   { heading: 'Paid', className: 'number', widthPercent: 13 },
   { heading: 'Days late', className: 'number', widthPercent: 11 },
-  { heading: 'Balance', className: 'number', widthPercent: 14 },
+  { heading: 'Balance', className: 'number', widthPercent: 13.5 },
   TIMING_COLUMN,
 ];
 

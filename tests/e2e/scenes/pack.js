@@ -1,14 +1,18 @@
+import { createPdfUpload, startDocument } from '../support/documents.js';
 import { startPack, waitUntilPackReady } from '../support/pack.js';
 import {
   completeFirstRun,
   fillField,
   getButton,
   openTabs,
+  pickDate,
   pressButton,
   pressControl,
 } from '../support/preview.js';
 
 const STATEMENT = 'Ava and Leo stay with me every Wednesday and every other weekend.';
+const LONG_TITLE =
+  'Letter from Llanfairpwllgwyngyllgogerychwyrndrobwll Primary School about the half-term collections';
 
 async function visitBuilder(page, captureScreen) {
   await openTabs(page, 'Case', 'Pack');
@@ -82,8 +86,32 @@ async function visitEmptyCase(page, captureScreen) {
   await captureScreen('pack-picker-empty');
 }
 
+async function visitLongNames(page, captureScreen) {
+  await completeFirstRun(page);
+  await pressButton(page, /^Add payment/);
+  await fillField(page, 'Amount due', '100000');
+  await pressButton(page, 'Save');
+  await startDocument(page, [await createPdfUpload()]);
+  await getButton(page, 'Add pages').waitFor();
+  await fillField(page, 'Title', LONG_TITLE);
+  await pressControl(page, 'radio', 'Evidence');
+  await pickDate(page, 'Date on the document', '2026-12-01');
+  await pressButton(page, 'Save');
+  await getButton(page, 'Edit document').waitFor();
+  await pressButton(page, 'Back');
+  await startPack(page, { purpose: 'Query payments or arrears' });
+  await pressButton(page, /^Single payments,/);
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Check the index');
+  await captureScreen('pack-long-names');
+  await pressButton(page, 'Reorder');
+  await captureScreen('pack-long-names-reorder');
+}
+
 export const SCENES = [
   { name: 'pack builder', setup: { demoCase: { role: 'payer' } }, visitScreens: visitBuilder },
   { name: 'pack warnings', setup: { demoCase: { role: 'receiver' } }, visitScreens: visitWarnings },
   { name: 'pack of an empty case', setup: { planState: 'active' }, visitScreens: visitEmptyCase },
+  { name: 'pack with long names', setup: { planState: 'active' }, visitScreens: visitLongNames },
 ];

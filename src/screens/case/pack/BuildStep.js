@@ -80,7 +80,7 @@ function BuildResult({ pack, onReturn }) {
         tone="success"
         accentIcon="ribbon"
         title={PACK_PURPOSES[pack.purpose].coverTitle}
-        message={`${describePackFile(pack)}\nIt's saved under Past packs. Read every page before you send it, and sign the statement.`}
+        message={`${describePackFile(pack)}\nRead every page before you send it, and sign the statement.`}
       >
         <Button
           label="Read it first"

@@ -3,7 +3,7 @@ import { CardList } from '../../../components/cards/CardList.js';
 import { Button } from '../../../components/common/Button.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { moveItem, removeItems } from '../../../domain/pack/packItems.js';
+import { getItemKey, moveItem, removeItems } from '../../../domain/pack/packItems.js';
 import { formatCount, formatFileSize } from '../../../domain/text.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
@@ -27,12 +27,19 @@ function createDisclosureQuestion(contactMatches) {
   };
 }
 
+/** The preview lags behind the draft, and must not bring back an item that was just left out. */
+function listChosenEntries(entries, itemRefs) {
+  const chosenKeys = new Set(itemRefs?.map(getItemKey));
+  return itemRefs ? entries.filter(({ id }) => chosenKeys.has(id)) : entries;
+}
+
 function IndexPreview({ draft, preview, saveError, onChange, onBuild }) {
   const confirm = useConfirm();
   const { canEdit } = usePlanAccess();
   const [isReordering, setIsReordering] = useState(false);
   const [openEntry, setOpenEntry] = useState(null);
-  const { entries, contactMatches, estimatedBytes } = preview;
+  const { contactMatches, estimatedBytes } = preview;
+  const entries = listChosenEntries(preview.entries, draft.itemRefs);
   const itemRefs = entries.map(({ itemRef }) => itemRef);
   const findIndex = (entry) => entries.findIndex(({ id }) => id === entry.id);
   const moveEntry = (entry, toIndex) =>
