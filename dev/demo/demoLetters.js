@@ -7,7 +7,7 @@ import {
 import { markLetterSent } from '../../src/services/sentLetterService.js';
 import { getProfile, saveProfile } from '../../src/services/profileService.js';
 
-export const DEMO_PROFILE = {
+const DEMO_PROFILE = {
   fullName: 'Alex Example',
   address: '14 Sample Street\nExampleton',
   postcode: 'ZZ1 2ZZ',

@@ -71,7 +71,7 @@ export async function editPaymentRecords(context, caseId, editRecords) {
   });
 }
 
-export async function undoPaymentEdit(context, caseId, inverseChanges) {
+export async function undoPaymentEdit(context, caseId, { inverseChanges }) {
   assertCanEdit(context);
   await context.database.write((connection) =>
     writeChanges(context, connection, caseId, inverseChanges),

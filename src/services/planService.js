@@ -4,7 +4,7 @@ import { withTimeout } from '../domain/withTimeout.js';
 import { getTimestamp } from './recordStamps.js';
 import { updateSettings } from './settingsService.js';
 
-export const STORE_TIMEOUT_MS = 15_000;
+const STORE_TIMEOUT_MS = 15_000;
 
 const ERROR_CODES = {
   locked: 'planRequired',

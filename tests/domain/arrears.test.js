@@ -4,7 +4,7 @@ import { describeReceipts, getPaymentBadge } from '../../src/domain/paymentLabel
 
 const TODAY = '2027-01-11';
 
-function summarize(dueDate, receipts = [], fields = {}) {
+function summarizeDuePayment(dueDate, receipts = [], fields = {}) {
   return summarizePayment(
     { kind: 'regular', dueDate, amountDuePence: 40_000, ...fields },
     receipts.map(([date, amountPence]) => ({ date, amountPence })),
@@ -14,26 +14,26 @@ function summarize(dueDate, receipts = [], fields = {}) {
 
 describe('summarizePayment', () => {
   test('a payment due today is not in arrears', () => {
-    expect(summarize(TODAY).arrearsPence).toBe(0);
+    expect(summarizeDuePayment(TODAY).arrearsPence).toBe(0);
   });
 
   test('a payment due yesterday is in arrears', () => {
-    expect(summarize('2027-01-10').arrearsPence).toBe(40_000);
+    expect(summarizeDuePayment('2027-01-10').arrearsPence).toBe(40_000);
   });
 
   test('an opening balance dated today is in arrears', () => {
-    expect(summarize(TODAY, [], { kind: 'openingBalance' }).arrearsPence).toBe(40_000);
+    expect(summarizeDuePayment(TODAY, [], { kind: 'openingBalance' }).arrearsPence).toBe(40_000);
   });
 
   test('an overpayment is a credit and no shortfall', () => {
-    expect(summarize('2027-01-01', [['2027-01-01', 45_000]])).toMatchObject({
+    expect(summarizeDuePayment('2027-01-01', [['2027-01-01', 45_000]])).toMatchObject({
       creditPence: 5000,
       shortfallPence: 0,
     });
   });
 
   test('a receipt dated after today is ignored', () => {
-    expect(summarize('2027-01-01', [['2027-01-12', 40_000]]).amountReceivedPence).toBe(0);
+    expect(summarizeDuePayment('2027-01-01', [['2027-01-12', 40_000]]).amountReceivedPence).toBe(0);
   });
 
   test('days late run to the receipt that completes the payment', () => {
@@ -43,7 +43,7 @@ describe('summarizePayment', () => {
       ['2026-12-01', 10_000],
     ];
 
-    expect(summarize('2026-12-01', receipts).daysLate).toBe(8);
+    expect(summarizeDuePayment('2026-12-01', receipts).daysLate).toBe(8);
   });
 
   test.each([
@@ -51,7 +51,7 @@ describe('summarizePayment', () => {
     ['the autumn clock change', '2026-10-24', '2026-10-26'],
     ['a leap day', '2024-02-28', '2024-03-01'],
   ])('days late are whole days across %s', (_, dueDate, receiptDate) => {
-    expect(summarize(dueDate, [[receiptDate, 40_000]]).daysLate).toBe(2);
+    expect(summarizeDuePayment(dueDate, [[receiptDate, 40_000]]).daysLate).toBe(2);
   });
 });
 
@@ -63,14 +63,14 @@ test.each([
   ['Due today', TODAY, []],
   ['Not due yet', '2027-02-01', []],
 ])('getPaymentBadge returns "%s"', (expectedLabel, dueDate, receipts) => {
-  expect(getPaymentBadge(summarize(dueDate, receipts)).label).toBe(expectedLabel);
+  expect(getPaymentBadge(summarizeDuePayment(dueDate, receipts)).label).toBe(expectedLabel);
 });
 
 test.each([
   ['payer', '£250.00 paid on 4 Jan'],
   ['receiver', '£250.00 received on 4 Jan'],
 ])('describeReceipts follows the role %s', (role, expectedText) => {
-  expect(describeReceipts(summarize('2027-01-01', [['2027-01-04', 25_000]]), role)).toBe(
+  expect(describeReceipts(summarizeDuePayment('2027-01-01', [['2027-01-04', 25_000]]), role)).toBe(
     expectedText,
   );
 });
@@ -87,7 +87,7 @@ test.each([
 ])(
   'hasFeeDifference for a %s by %s, %i due and %i moved, is %s',
   (role, method, amountDuePence, amountPence, expected) => {
-    const summary = summarize('2027-01-01', [['2027-01-01', amountPence]], {
+    const summary = summarizeDuePayment('2027-01-01', [['2027-01-01', amountPence]], {
       method,
       amountDuePence,
     });

@@ -168,7 +168,7 @@ describe('against three unpaid £400 payments', () => {
   test('Undo removes the imported receipts', async () => {
     const { inverseChanges } = await importLines(['07/01/2027,A EXAMPLE,1200']);
 
-    await undoPaymentEdit(context, caseId, inverseChanges);
+    await undoPaymentEdit(context, caseId, { inverseChanges });
 
     expect(await getTotalPaidPence()).toBe(0);
   });

@@ -166,7 +166,7 @@ describe('three £400 payments, two missed and then £1,200', () => {
   test('Undo returns the extra to a credit', async () => {
     const { inverseChanges } = await applyLumpSum();
 
-    await undoPaymentEdit(context, caseId, inverseChanges);
+    await undoPaymentEdit(context, caseId, { inverseChanges });
 
     expect(await listReceivedPence()).toEqual([0, 0, 120_000]);
   });

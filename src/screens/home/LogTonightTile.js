@@ -9,10 +9,11 @@ import { useAction } from '../../hooks/useAction.js';
 import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp.js';
 import { usePlanAccess } from '../../hooks/usePlanAccess.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
+import { useUndoToast } from '../../hooks/useUndoToast.js';
+import { undoNightChange } from '../../services/nightChanges.js';
 import { logNights } from '../../services/nightLogService.js';
 import { listNights } from '../../services/nightService.js';
 import { NightSheet } from '../records/nights/NightSheet.js';
-import { useUndoToast } from '../records/nights/useUndoToast.js';
 
 /** Logs tonight in one tap. Once tonight has details, a tap opens them instead. */
 export function LogTonightTile() {
@@ -20,7 +21,7 @@ export function LogTonightTile() {
   const caseRecord = useCase();
   const today = useToday();
   const date = getCurrentNightDate(useCurrentTimestamp());
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoNightChange);
   const { requireEditAccess } = usePlanAccess();
   const [editedRange, setEditedRange] = useState(null);
   const nights = useServiceQuery(listNights, [caseRecord.id, date, date]).data?.nights ?? [];

@@ -18,7 +18,7 @@ const IRREGULAR_TRANSFERS = {
  * A Lloyds file for £400 due monthly from 1 Feb 2024 to 1 Jan 2027, with late, part and lump-sum
  * transfers from "S EXAMPLE". It has 34 of them and leaves £550 of arrears.
  */
-export function createThreeYearBankFile() {
+function createThreeYearBankFile() {
   const lines = Array.from({ length: 36 }, (_, monthIndex) => {
     const month = String(((monthIndex + 1) % 12) + 1).padStart(2, '0');
     const year = 2024 + Math.floor((monthIndex + 1) / 12);

@@ -28,7 +28,7 @@ const OPERATIONS = {
   changeAmountDue: ({ context, caseId }) =>
     changeAmountDue(context, caseId, { amountDue: '450', fromDay: '2026-01-01' }),
   undoPaymentEdit: ({ context, caseId, inverseChanges }) =>
-    undoPaymentEdit(context, caseId, inverseChanges),
+    undoPaymentEdit(context, caseId, { inverseChanges }),
   pickBankStatement: ({ context, caseId }) => pickBankStatement(context, caseId),
   saveBankImport: ({ context, caseId, request }) => saveBankImport(context, caseId, request),
 };

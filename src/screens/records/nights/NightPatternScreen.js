@@ -13,9 +13,10 @@ import { formatCount } from '../../../domain/text.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
+import { undoNightChange } from '../../../services/nightChanges.js';
 import { applyPattern, previewPattern } from '../../../services/nightPatternService.js';
 import { PatternNightsField } from './PatternNightsField.js';
-import { useUndoToast } from './useUndoToast.js';
 
 function PatternPreview({ preview: { addedCount, stayedCount, plannedCount, keptCount } }) {
   const sentences = [
@@ -38,7 +39,7 @@ export function NightPatternScreen() {
   const context = useServiceContext();
   const caseRecord = useCase();
   const today = useToday();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoNightChange);
   const { canEdit } = usePlanAccess();
   const form = useRecordForm({
     defaultValues: createDefaultPattern(caseRecord.children, today),

@@ -24,10 +24,11 @@ import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { DISCARD_QUESTION } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { useToast } from '../../../hooks/useToast.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
+import { undoNightChange } from '../../../services/nightChanges.js';
 import { saveNightDetails } from '../../../services/nightLogService.js';
 import { listNights } from '../../../services/nightService.js';
 import { NightChoiceFields } from './NightChoiceFields.js';
-import { useUndoToast } from './useUndoToast.js';
 
 function getInitialValues({ nights, notes }, { isSingleNight, caseRecord, today }) {
   const getChoice = (child) =>
@@ -67,7 +68,7 @@ function NightForm({ title, range, records, onSaved, onClose }) {
   const caseRecord = useCase();
   const today = useToday();
   const confirm = useConfirm();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoNightChange);
   const { canEdit } = usePlanAccess();
   const isSingleNight = range.fromDay === range.toDay;
   const [initialValues] = useState(() =>

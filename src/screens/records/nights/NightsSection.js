@@ -9,6 +9,8 @@ import { getPayerName } from '../../../domain/nightLabels.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { useToast } from '../../../hooks/useToast.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
+import { undoNightChange } from '../../../services/nightChanges.js';
 import { toggleNight } from '../../../services/nightLogService.js';
 import { getNightsOverview } from '../../../services/nightService.js';
 import { MonthCalendar } from './MonthCalendar.js';
@@ -17,7 +19,6 @@ import { NightSheet } from './NightSheet.js';
 import { SelectionBar } from './SelectionBar.js';
 import { SharedCareHeader } from './SharedCareHeader.js';
 import { useRangeSelection } from './useRangeSelection.js';
-import { useUndoToast } from './useUndoToast.js';
 
 function describeTap(action, { date, caseRecord, today }) {
   const day = formatNearbyDay(date, today);
@@ -33,7 +34,7 @@ export function NightsSection() {
   const caseRecord = useCase();
   const today = useToday();
   const toast = useToast();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoNightChange);
   const { canEdit } = usePlanAccess();
   const selection = useRangeSelection();
   const requestedDay = useRoute().params?.date ?? today;

@@ -11,9 +11,10 @@ import { describeAddedNights, formatNightRange } from '../../../domain/nightLabe
 import { formatCount } from '../../../domain/text.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useToast } from '../../../hooks/useToast.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
+import { undoNightChange } from '../../../services/nightChanges.js';
 import { logNights } from '../../../services/nightLogService.js';
 import { SPACING } from '../../../styles/tokens.js';
-import { useUndoToast } from './useUndoToast.js';
 
 /** `range` is null until the first night is chosen. */
 export function SelectionBar({ range, onEdit, onClose }) {
@@ -22,7 +23,7 @@ export function SelectionBar({ range, onEdit, onClose }) {
   const caseRecord = useCase();
   const today = useToday();
   const toast = useToast();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoNightChange);
   const nightCount = range ? countRangeDays(range) : 0;
   const isPlan = range !== null && range.fromDay > today;
 

@@ -1,14 +1,15 @@
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { formatCount } from '../../../domain/text.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
+import { undoNightChange } from '../../../services/nightChanges.js';
 import { confirmPlannedNights } from '../../../services/nightLogService.js';
-import { useUndoToast } from './useUndoToast.js';
 
 /** Returns a function that confirms `unconfirmedDates`, except `missedDates`, and offers Undo. */
 export function useConfirmPlannedNights() {
   const context = useServiceContext();
   const { id: caseId } = useCase();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoNightChange);
   return async (unconfirmedDates, missedDates = []) => {
     const stayedDates = unconfirmedDates
       .map(({ date }) => date)

@@ -12,8 +12,9 @@ import { formatCount } from '../../../domain/text.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
+import { undoPaymentEdit } from '../../../services/paymentRecords.js';
 import { changeAmountDue, previewAmountChange } from '../../../services/paymentScheduleService.js';
-import { useUndoToast } from './useUndoToast.js';
 
 const MARKED_PAID_OPTIONS = [
   { value: 'newAmount', label: 'The new amount', description: 'They stay settled' },
@@ -55,7 +56,7 @@ export function AmountChangeScreen() {
   const context = useServiceContext();
   const caseId = useCase().id;
   const { canEdit } = usePlanAccess();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoPaymentEdit);
   const form = useRecordForm({
     defaultValues: { amountDue: '', fromDay: useToday(), toDay: null, markedPaidAt: null },
     async onSave(values) {

@@ -9,8 +9,9 @@ import { formatPence, sumPence } from '../../../domain/money.js';
 import { RECEIPT_WORDS } from '../../../domain/paymentLabels.js';
 import { formatCount } from '../../../domain/text.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
 import { markPaid } from '../../../services/paymentEditService.js';
-import { useUndoToast } from './useUndoToast.js';
+import { undoPaymentEdit } from '../../../services/paymentRecords.js';
 
 const TIMING_OPTIONS = [
   { value: 'dueDates', label: 'On each due date', description: 'Or today, if not yet due' },
@@ -21,7 +22,7 @@ export function MarkPaidSheet({ payments, onSaved, onClose }) {
   const context = useServiceContext();
   const today = useToday();
   const { id: caseId, role } = useCase();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoPaymentEdit);
   const [timing, setTiming] = useState('dueDates');
   const [date, setDate] = useState(today);
   const { verb } = RECEIPT_WORDS[role];

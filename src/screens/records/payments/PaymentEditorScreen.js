@@ -17,16 +17,17 @@ import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { useToast } from '../../../hooks/useToast.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
 import {
   getPaymentDraft,
   putCreditTowardsArrears,
   savePayment,
 } from '../../../services/paymentEditService.js';
+import { undoPaymentEdit } from '../../../services/paymentRecords.js';
 import { MethodField } from './MethodField.js';
 import { OpenPaymentNotice, PaymentOutcome } from './PaymentEditorNotices.js';
 import { ReceiptFields } from './ReceiptFields.js';
 import { useDeletePayments } from './useDeletePayments.js';
-import { useUndoToast } from './useUndoToast.js';
 
 function createCreditQuestion({ creditPence, shortfallPence, shortPaymentCount }) {
   const isSingle = shortPaymentCount === 1;
@@ -78,7 +79,7 @@ function PaymentForm({ initialDraft }) {
   const { canEdit } = usePlanAccess();
   const confirm = useConfirm();
   const toast = useToast();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoPaymentEdit);
   const [{ payment, receipts, openPayments }, setDraft] = useState(initialDraft);
 
   const offerCredit = useAction(async ({ paymentId, creditOffer }) => {

@@ -8,11 +8,12 @@ import {
   hasPossibleFeeDifference,
 } from '../../../domain/collectFee.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
 import {
   correctCollectFees,
   putCreditTowardsArrears,
 } from '../../../services/paymentEditService.js';
-import { useUndoToast } from './useUndoToast.js';
+import { undoPaymentEdit } from '../../../services/paymentRecords.js';
 
 // One Direct Pay amount can differ by the size of the fee by chance.
 const MIN_POSSIBLE_FEE_COUNT = 2;
@@ -21,7 +22,7 @@ const MIN_POSSIBLE_FEE_COUNT = 2;
 export function PaymentNotices({ overview: { payments, totals } }) {
   const context = useServiceContext();
   const { id: caseId, role } = useCase();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoPaymentEdit);
   const [isFeeDenied, setIsFeeDenied] = useState(false);
   const correctFees = useAction(async (options) =>
     showUndoToast('Amounts due corrected', await correctCollectFees(context, caseId, options)),

@@ -18,11 +18,12 @@ import { formatCount } from '../../../domain/text.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
+import { useUndoToast } from '../../../hooks/useUndoToast.js';
+import { undoPaymentEdit } from '../../../services/paymentRecords.js';
 import { createSchedule, previewSchedule } from '../../../services/paymentScheduleService.js';
 import { BankImportFlow } from './bank/BankImportFlow.js';
 import { MethodField } from './MethodField.js';
 import { createPastStatusOptions } from './pastStatusOptions.js';
-import { useUndoToast } from './useUndoToast.js';
 
 const FREQUENCY_OPTIONS = Object.entries(FREQUENCIES).map(([value, { label }]) => ({
   value,
@@ -102,7 +103,7 @@ export function ScheduleScreen() {
   const today = useToday();
   const { id: caseId, role } = useCase();
   const { canEdit } = usePlanAccess();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoPaymentEdit);
   const [pendingSchedule, setPendingSchedule] = useState(null);
   const form = useRecordForm({
     defaultValues: {

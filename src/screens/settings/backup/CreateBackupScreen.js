@@ -32,7 +32,7 @@ function EncryptStep({ backupKey, onCancel }) {
     );
   }, [attemptCount, backupKey, context, run]);
 
-  function retry() {
+  function retryBackup() {
     setResult({});
     startAttempt();
   }
@@ -43,7 +43,7 @@ function EncryptStep({ backupKey, onCancel }) {
   if (result.error) {
     return (
       <Screen title={TITLE} isScrollable={false}>
-        <ErrorState title="No backup was made" error={result.error} onRetry={retry} />
+        <ErrorState title="No backup was made" error={result.error} onRetry={retryBackup} />
       </Screen>
     );
   }

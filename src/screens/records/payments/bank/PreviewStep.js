@@ -19,9 +19,10 @@ import { formatCount } from '../../../../domain/text.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { useConfirm } from '../../../../hooks/useConfirm.js';
 import { useServiceQuery } from '../../../../hooks/useServiceQuery.js';
+import { useUndoToast } from '../../../../hooks/useUndoToast.js';
 import { previewBankImport, saveBankImport } from '../../../../services/bankImportService.js';
+import { undoPaymentEdit } from '../../../../services/paymentRecords.js';
 import { createPastStatusOptions } from '../pastStatusOptions.js';
-import { useUndoToast } from '../useUndoToast.js';
 import { ReplacementQuestion } from './ReplacementQuestion.js';
 
 const OMITTED_OPTION = {
@@ -87,7 +88,7 @@ export function PreviewStep({ selection, onBack, onSaved }) {
   const context = useServiceContext();
   const caseId = useCase().id;
   const confirm = useConfirm();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useUndoToast(undoPaymentEdit);
   const [answers, setAnswers] = useState({
     separateKeys: [],
     uncoveredStatus: null,
