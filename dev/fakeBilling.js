@@ -1,6 +1,6 @@
 import { AppError } from '../src/domain/errors.js';
-import { isCurrentPlan } from '../src/domain/planAccess.js';
-import { PRODUCT_IDS } from '../src/domain/planProducts.js';
+import { isCurrentPlan } from '../src/domain/plan/planAccess.js';
+import { PRODUCT_IDS } from '../src/domain/plan/planProducts.js';
 
 export const PLAN_STATES = ['none', 'trial', 'active', 'grace', 'expired'];
 

@@ -1,4 +1,4 @@
-import { MAX_PENDING_NOTIFICATION_COUNT } from '../src/domain/notificationPlan.js';
+import { MAX_PENDING_NOTIFICATION_COUNT } from '../src/domain/reminders/notificationPlan.js';
 
 /**
  * Stands in for src/platform/notifications/notifier.js. Like iOS, it rejects a past date. It also

@@ -1,4 +1,4 @@
-import { JPEG_QUALITY, MAX_IMAGE_EDGE_PIXELS } from '../../src/domain/documentLimits.js';
+import { JPEG_QUALITY, MAX_IMAGE_EDGE_PIXELS } from '../../src/domain/documents/documentLimits.js';
 import { CAMERA_SCENE_SVG, createFakeCamera } from '../standIns/fakeCamera.js';
 import { browserFilePicker } from './browserFilePicker.js';
 import { browserFiles } from './browserFiles.js';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { JPEG_QUALITY, MAX_IMAGE_EDGE_PIXELS } from '../../src/domain/documentLimits.js';
+import { JPEG_QUALITY, MAX_IMAGE_EDGE_PIXELS } from '../../src/domain/documents/documentLimits.js';
 import { CAMERA_SCENE_SVG, createFakeCamera } from '../standIns/fakeCamera.js';
 import { storePickedFile } from '../standIns/storePickedFile.js';
 

@@ -1,4 +1,4 @@
-import { OFFLINE_VALIDITY_DAYS } from '../domain/planAccess.js';
+import { OFFLINE_VALIDITY_DAYS } from '../domain/plan/planAccess.js';
 
 export const TERMS_OF_USE = {
   title: 'Terms of use',

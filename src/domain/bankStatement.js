@@ -1,11 +1,11 @@
-import { countCells, findLabelledColumns, findUnlabelledColumns } from './bankColumns.js';
-import { createRowError, iterateRowChunks, parseFirstRows } from './bankCsv.js';
+import { countCells, findLabelledColumns, findUnlabelledColumns } from './bank/bankColumns.js';
+import { createRowError, iterateRowChunks, parseFirstRows } from './bank/bankCsv.js';
 import {
   hasDecimalComma,
   isMonthFirstDate,
   parseStatementAmount,
   parseStatementDate,
-} from './bankValues.js';
+} from './bank/bankValues.js';
 import { AppError } from './errors.js';
 import { runTaskSynchronously } from './incrementalTask.js';
 import { BYTES_PER_MEGABYTE } from './text.js';

@@ -1,7 +1,7 @@
 import { RATE_TABLE } from '../content/rateTable.js';
 import { fromDayNumber, toDayNumber } from './calendar.js';
 import { addDaysToDay } from './dates.js';
-import { CYCLE_DAY_COUNT } from './nightPattern.js';
+import { CYCLE_DAY_COUNT } from './nights/nightPattern.js';
 import { getSharedCareBand } from './sharedCareBands.js';
 
 export const WINDOW_DAY_COUNT = 365;

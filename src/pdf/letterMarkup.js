@@ -1,6 +1,6 @@
 import { LETTER_TEMPLATES } from '../content/letters/index.js';
 import { formatLongDay } from '../domain/dates.js';
-import { listContactLines, splitLines } from '../domain/profileSchema.js';
+import { listContactLines, splitLines } from '../domain/letters/profileSchema.js';
 import { markup } from './html.js';
 
 export const LETTER_STYLES = `

@@ -8,9 +8,9 @@ import {
   PDFName,
   PDFStream,
 } from '@cantoo/pdf-lib';
-import { assertFileSize, MAX_PDF_PAGE_COUNT } from '../domain/documentLimits.js';
+import { assertFileSize, MAX_PDF_PAGE_COUNT } from '../domain/documents/documentLimits.js';
 import { AppError } from '../domain/errors.js';
-import { detectFileFormat, isTruncated } from '../domain/fileFormats.js';
+import { detectFileFormat, isTruncated } from '../domain/documents/fileFormats.js';
 import { flattenPdfForm } from './flattenPdfForm.js';
 import { sanitizePdfPages } from './sanitizePdf.js';
 import { assertIntactStreams } from './streamIntegrity.js';

@@ -1,5 +1,5 @@
 import { PDFArray, PDFDict, PDFName, PDFRawStream, PDFStream } from '@cantoo/pdf-lib';
-import { detectFileFormat, eraseJpegMetadata } from '../domain/fileFormats.js';
+import { detectFileFormat, eraseJpegMetadata } from '../domain/documents/fileFormats.js';
 
 // Names are from ISO 32000-1: table 30 (pages), 169 (annotation types) and 164 to 182 (their keys).
 const PAGE_KEYS = createNameSet(

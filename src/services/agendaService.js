@@ -8,8 +8,8 @@ import {
   createReminderEntry,
   selectComingUp,
   sortEntries,
-} from '../domain/agenda.js';
-import { summarizePayments } from '../domain/arrears.js';
+} from '../domain/reminders/agenda.js';
+import { summarizePayments } from '../domain/payments/arrears.js';
 import { addDaysToDay } from '../domain/dates.js';
 import { listOpenDeadlines } from './documentService.js';
 import { getTimestamp, getToday } from './recordStamps.js';

@@ -1,5 +1,5 @@
-import { groupBankTransactions } from '../domain/bankCandidates.js';
-import { planBankImport } from '../domain/bankImport.js';
+import { groupBankTransactions } from '../domain/bank/bankCandidates.js';
+import { planBankImport } from '../domain/bank/bankImport.js';
 import { assertStatementSize, readBankStatement } from '../domain/bankStatement.js';
 import { createValidationError } from '../domain/errors.js';
 import { runTaskInTimeSlices } from '../domain/incrementalTask.js';

@@ -1,7 +1,7 @@
 import { callRepository } from '../database/repositories/callRepository.js';
 import { reminderRepository } from '../database/repositories/reminderRepository.js';
-import { getFollowUpTitle } from '../domain/callLabels.js';
-import { createCallSchema } from '../domain/callSchema.js';
+import { getFollowUpTitle } from '../domain/calls/callLabels.js';
+import { createCallSchema } from '../domain/calls/callSchema.js';
 import { addDaysToDay, toTimestamp } from '../domain/dates.js';
 import { parseInput } from '../domain/errors.js';
 import { deleteLinkedReminders, replaceLinkedReminders } from './linkedReminderService.js';

@@ -11,7 +11,7 @@ import {
   createCaseSchema,
   createDeletionSchema,
   FIXED_ROLE_MESSAGE,
-} from '../domain/caseSchema.js';
+} from '../domain/cases/caseSchema.js';
 import { AppError, createValidationError, parseInput } from '../domain/errors.js';
 import { getCaseDirectory } from '../domain/storagePaths.js';
 import { selectActiveCase } from '../store/createAppStore.js';

@@ -2,8 +2,8 @@ import { documentRepository } from '../database/repositories/documentRepository.
 import { reminderRepository } from '../database/repositories/reminderRepository.js';
 import { formatShortDay } from '../domain/dates.js';
 import { listReminderTimes } from '../domain/deadlines.js';
-import { DEADLINE_ACTION_LABELS } from '../domain/documentLabels.js';
-import { parseDocument } from '../domain/documentSchema.js';
+import { DEADLINE_ACTION_LABELS } from '../domain/documents/documentLabels.js';
+import { parseDocument } from '../domain/documents/documentSchema.js';
 import { replaceLinkedReminders } from './linkedReminderService.js';
 import { reconcileNotifications } from './notificationService.js';
 import { assertCanEdit } from './planService.js';

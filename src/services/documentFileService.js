@@ -1,9 +1,9 @@
 // A picked file `{ path, name, sizeBytes }` is a temporary copy of the user's original. Staging
 // turns it into a staged file `{ filePath, mimeType, sizeBytes, pageCount }`: normalised, still in
 // temporary storage, and without the `id` that a saved document's files have.
-import { assertFileSize } from '../domain/documentLimits.js';
+import { assertFileSize } from '../domain/documents/documentLimits.js';
 import { AppError } from '../domain/errors.js';
-import { detectFileFormat, isTruncated } from '../domain/fileFormats.js';
+import { detectFileFormat, isTruncated } from '../domain/documents/fileFormats.js';
 import { getTemporaryPath } from '../domain/storagePaths.js';
 import { createPhotoPdf } from '../pdf/createPhotoPdf.js';
 import { normalizePdf } from '../pdf/normalizePdf.js';

@@ -1,8 +1,8 @@
 import { documentFileRepository } from '../database/repositories/documentFileRepository.js';
 import { documentRepository } from '../database/repositories/documentRepository.js';
 import { addDaysToDay } from '../domain/dates.js';
-import { DEADLINE_ACTION_LABELS } from '../domain/documentLabels.js';
-import { documentFilesSchema, parseDocument } from '../domain/documentSchema.js';
+import { DEADLINE_ACTION_LABELS } from '../domain/documents/documentLabels.js';
+import { documentFilesSchema, parseDocument } from '../domain/documents/documentSchema.js';
 import { parseInput } from '../domain/errors.js';
 import { groupBy } from '../domain/groupBy.js';
 import { getCaseFilePath } from '../domain/storagePaths.js';

@@ -4,14 +4,14 @@ import { documentRepository } from '../database/repositories/documentRepository.
 import { letterRepository } from '../database/repositories/letterRepository.js';
 import { profileRepository } from '../database/repositories/profileRepository.js';
 import { parseInput } from '../domain/errors.js';
-import { linkDecision } from '../domain/letterDecision.js';
+import { linkDecision } from '../domain/letters/letterDecision.js';
 import {
   assertDraft,
   composeLetterBody,
   draftBodySchema,
   isBodyEdited,
-} from '../domain/letters.js';
-import { toContactValues } from '../domain/profileSchema.js';
+} from '../domain/letters/letters.js';
+import { toContactValues } from '../domain/letters/profileSchema.js';
 import { getFirstPaymentDay, getLetterFacts } from './letterFactsService.js';
 import { assertCanEdit } from './planService.js';
 import { createChanges, createRecord, getToday } from './recordStamps.js';

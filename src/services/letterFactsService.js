@@ -4,8 +4,8 @@ import { caseRepository } from '../database/repositories/caseRepository.js';
 import { documentRepository } from '../database/repositories/documentRepository.js';
 import { paymentRepository } from '../database/repositories/paymentRepository.js';
 import { formatLongDay, toDay } from '../domain/dates.js';
-import { DECISION_TYPE_LABELS } from '../domain/documentLabels.js';
-import { getChallengedDecision } from '../domain/letterDecision.js';
+import { DECISION_TYPE_LABELS } from '../domain/documents/documentLabels.js';
+import { getChallengedDecision } from '../domain/letters/letterDecision.js';
 import { getSharedCareSummary } from './nightService.js';
 import { getPaymentSchedule } from './paymentService.js';
 

@@ -1,7 +1,7 @@
 import { getLetterTitle } from '../content/letters/index.js';
 import { letterRepository } from '../database/repositories/letterRepository.js';
 import { parseInput } from '../domain/errors.js';
-import { assertCompleteLetter, createCompleteLetterSchema } from '../domain/letters.js';
+import { assertCompleteLetter, createCompleteLetterSchema } from '../domain/letters/letters.js';
 import { renderHtmlDocument } from '../pdf/html.js';
 import { LETTER_STYLES, renderLetterMarkup } from '../pdf/letterMarkup.js';
 import { sharePdf } from './exportService.js';

@@ -3,7 +3,7 @@
 import { nightNoteRepository } from '../database/repositories/nightNoteRepository.js';
 import { nightRepository } from '../database/repositories/nightRepository.js';
 import { groupBy } from '../domain/groupBy.js';
-import { areEntriesEqual } from '../domain/nightEntries.js';
+import { areEntriesEqual } from '../domain/nights/nightEntries.js';
 import { assertCanEdit } from './planService.js';
 import { createChanges, createRecord } from './recordStamps.js';
 

@@ -4,12 +4,12 @@ import { nightNoteRepository } from '../database/repositories/nightNoteRepositor
 import { nightRepository } from '../database/repositories/nightRepository.js';
 import { listDays } from '../domain/calendar.js';
 import { parseInput } from '../domain/errors.js';
-import { getChosenEntry, getLoggedEntry, getTapAction } from '../domain/nightEntries.js';
+import { getChosenEntry, getLoggedEntry, getTapAction } from '../domain/nights/nightEntries.js';
 import {
   createNightDetailsSchema,
   createNightRangeSchema,
   plannedAnswersSchema,
-} from '../domain/nightSchemas.js';
+} from '../domain/nights/nightSchemas.js';
 import { diffNights, diffNote, listNightSlots, writeChange } from './nightChanges.js';
 import { assertCanEdit } from './planService.js';
 import { getToday } from './recordStamps.js';

@@ -1,8 +1,8 @@
 import { caseRepository } from '../database/repositories/caseRepository.js';
 import { nightRepository } from '../database/repositories/nightRepository.js';
 import { createValidationError, parseInput } from '../domain/errors.js';
-import { listPatternDates } from '../domain/nightPattern.js';
-import { createPatternSchema } from '../domain/nightSchemas.js';
+import { listPatternDates } from '../domain/nights/nightPattern.js';
+import { createPatternSchema } from '../domain/nights/nightSchemas.js';
 import { isUserPayer } from '../domain/sharedCare.js';
 import { diffNights, listNightSlots, writeChange } from './nightChanges.js';
 import { assertCanEdit } from './planService.js';

@@ -4,8 +4,8 @@ import { nightRepository } from '../database/repositories/nightRepository.js';
 import { getMonthEnd, getMonthStart } from '../domain/calendar.js';
 import { addMonthsToDay } from '../domain/dates.js';
 import { groupBy } from '../domain/groupBy.js';
-import { summarizeDays } from '../domain/nightCalendar.js';
-import { describeNights } from '../domain/nightLabels.js';
+import { summarizeDays } from '../domain/nights/nightCalendar.js';
+import { describeNights } from '../domain/nights/nightLabels.js';
 import {
   getBandProgress,
   getWindowStart,

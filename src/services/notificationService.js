@@ -5,7 +5,7 @@ import {
   isEarlyAlertDelivered,
   MAX_PENDING_NOTIFICATION_COUNT,
   planNotifications,
-} from '../domain/notificationPlan.js';
+} from '../domain/reminders/notificationPlan.js';
 import { getTimestamp } from './recordStamps.js';
 import { updateSettings } from './settingsService.js';
 

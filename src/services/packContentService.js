@@ -1,6 +1,6 @@
 import { caseRepository } from '../database/repositories/caseRepository.js';
 import { packItemRepository } from '../database/repositories/packItemRepository.js';
-import { summarizePayments } from '../domain/arrears.js';
+import { summarizePayments } from '../domain/payments/arrears.js';
 import { addDaysToDay } from '../domain/dates.js';
 import { groupBy } from '../domain/groupBy.js';
 import { describeItem } from '../domain/pack/indexEntries.js';

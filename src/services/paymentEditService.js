@@ -1,4 +1,4 @@
-import { listTransfers, summarizePayments } from '../domain/arrears.js';
+import { listTransfers, summarizePayments } from '../domain/payments/arrears.js';
 import { addDaysToDay } from '../domain/dates.js';
 import { AppError, parseInput } from '../domain/errors.js';
 import {
@@ -8,8 +8,8 @@ import {
   markPaymentsPaid,
   putPayment,
   removePayments,
-} from '../domain/paymentEdits.js';
-import { createPastDaySchema, createPaymentSchema } from '../domain/paymentSchemas.js';
+} from '../domain/payments/paymentEdits.js';
+import { createPastDaySchema, createPaymentSchema } from '../domain/payments/paymentSchemas.js';
 import { reconcileNotifications } from './notificationService.js';
 import { editPaymentRecords, readPaymentRecords } from './paymentRecords.js';
 

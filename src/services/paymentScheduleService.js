@@ -1,16 +1,16 @@
-import { reallocateImportedLumpSums } from '../domain/bankReceipts.js';
+import { reallocateImportedLumpSums } from '../domain/bank/bankReceipts.js';
 import { createValidationError, parseInput } from '../domain/errors.js';
-import { addPayments, markPaymentsPaid } from '../domain/paymentEdits.js';
+import { addPayments, markPaymentsPaid } from '../domain/payments/paymentEdits.js';
 import {
   applyAmountChange,
   findAmountChangeTargets,
   planSchedule,
-} from '../domain/paymentSchedule.js';
+} from '../domain/payments/paymentSchedule.js';
 import {
   amountChangeSchema,
   createScheduleRangeSchema,
   createScheduleSchema,
-} from '../domain/paymentSchemas.js';
+} from '../domain/payments/paymentSchemas.js';
 import { editPaymentRecords, readPaymentRecords } from './paymentRecords.js';
 
 /** See `planSchedule`. Null while `range` is incomplete or invalid. */

@@ -1,8 +1,8 @@
 import { paymentRepository } from '../database/repositories/paymentRepository.js';
 import { receiptRepository } from '../database/repositories/receiptRepository.js';
-import { summarizePayments } from '../domain/arrears.js';
-import { buildPaymentChart, getChartStartDay } from '../domain/paymentChart.js';
-import { buildPaymentLedger } from '../domain/paymentLedger.js';
+import { summarizePayments } from '../domain/payments/arrears.js';
+import { buildPaymentChart, getChartStartDay } from '../domain/payments/paymentChart.js';
+import { buildPaymentLedger } from '../domain/payments/paymentLedger.js';
 import { readPaymentRecords } from './paymentRecords.js';
 import { getToday } from './recordStamps.js';
 

@@ -1,5 +1,5 @@
 import { AppError } from '../domain/errors.js';
-import { getPlanAccess, isCurrentPlan } from '../domain/planAccess.js';
+import { getPlanAccess, isCurrentPlan } from '../domain/plan/planAccess.js';
 import { withTimeout } from '../domain/withTimeout.js';
 import { getTimestamp } from './recordStamps.js';
 import { updateSettings } from './settingsService.js';

@@ -1,6 +1,6 @@
 import { profileRepository } from '../database/repositories/profileRepository.js';
 import { parseInput } from '../domain/errors.js';
-import { profileSchema } from '../domain/profileSchema.js';
+import { profileSchema } from '../domain/letters/profileSchema.js';
 import { createChanges } from './recordStamps.js';
 
 export function getProfile(context) {

@@ -1,7 +1,7 @@
 // A "link target" is `{ linkedType, linkedId, title, subtitle }`: a record as a reminder shows it.
 import { getLetterTitle } from '../content/letters/index.js';
 import { linkedRecordRepository } from '../database/repositories/linkedRecordRepository.js';
-import { getCallTitle } from '../domain/callLabels.js';
+import { getCallTitle } from '../domain/calls/callLabels.js';
 import { addMonthsToDay, formatDay, formatTimestamp } from '../domain/dates.js';
 import { AppError } from '../domain/errors.js';
 import { formatPence } from '../domain/money.js';

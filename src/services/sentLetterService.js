@@ -2,8 +2,12 @@ import { getLetterTitle } from '../content/letters/index.js';
 import { letterRepository } from '../database/repositories/letterRepository.js';
 import { toTimestamp } from '../domain/dates.js';
 import { parseInput } from '../domain/errors.js';
-import { getChallengedDecision } from '../domain/letterDecision.js';
-import { assertCompleteLetter, assertDraft, createSentLetterSchema } from '../domain/letters.js';
+import { getChallengedDecision } from '../domain/letters/letterDecision.js';
+import {
+  assertCompleteLetter,
+  assertDraft,
+  createSentLetterSchema,
+} from '../domain/letters/letters.js';
 import { markReconsiderationRequested, undoReconsiderationRequest } from './decisionService.js';
 import { readLetter } from './letterDraftService.js';
 import { replaceLinkedReminders } from './linkedReminderService.js';

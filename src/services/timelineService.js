@@ -12,7 +12,7 @@ import {
   getBandHistoryStart,
   sortTimelineEntries,
   TIMELINE_TYPES,
-} from '../domain/timeline.js';
+} from '../domain/timeline/timeline.js';
 import { getToday } from './recordStamps.js';
 
 const EARLIEST_DAY = '1900-01-01';

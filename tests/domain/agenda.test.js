@@ -3,7 +3,7 @@ import {
   createReminderEntry,
   getAgendaHeading,
   selectComingUp,
-} from '../../src/domain/agenda.js';
+} from '../../src/domain/reminders/agenda.js';
 import { toTimestamp } from '../../src/domain/dates.js';
 
 const NOW = toTimestamp('2027-01-11', '10:00');

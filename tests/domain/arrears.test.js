@@ -1,6 +1,6 @@
-import { summarizePayment } from '../../src/domain/arrears.js';
-import { hasFeeDifference } from '../../src/domain/collectFee.js';
-import { describeReceipts, getPaymentBadge } from '../../src/domain/paymentLabels.js';
+import { summarizePayment } from '../../src/domain/payments/arrears.js';
+import { hasFeeDifference } from '../../src/domain/payments/collectFee.js';
+import { describeReceipts, getPaymentBadge } from '../../src/domain/payments/paymentLabels.js';
 
 const TODAY = '2027-01-11';
 

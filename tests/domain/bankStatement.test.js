@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { findCounterparty, removeNumbers } from '../../src/domain/bankCandidates.js';
-import { CSV_CHUNK_LENGTH } from '../../src/domain/bankCsv.js';
+import { findCounterparty, removeNumbers } from '../../src/domain/bank/bankCandidates.js';
+import { CSV_CHUNK_LENGTH } from '../../src/domain/bank/bankCsv.js';
 import { MAX_STATEMENT_BYTES, parseBankStatement } from '../../src/domain/bankStatement.js';
 
 const readFixture = (name) => readFileSync(path.join(__dirname, '../fixtures/bank', name));

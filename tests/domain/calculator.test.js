@@ -4,8 +4,8 @@ import {
   calculateMaintenance,
   compareSharedCareBands,
 } from '../../src/domain/calculator.js';
-import { getCalculationSection } from '../../src/domain/calculatorForm.js';
-import { describeCalculationStep } from '../../src/domain/calculatorLabels.js';
+import { getCalculationSection } from '../../src/domain/tools/calculatorForm.js';
+import { describeCalculationStep } from '../../src/domain/tools/calculatorLabels.js';
 import PUBLISHED_CASES from '../fixtures/calculatorCases.json';
 
 const DEFAULT_INPUT = { otherChildCount: 0, nightsPerChild: [0], receivesBenefits: false };

@@ -3,7 +3,7 @@ import {
   evaluateCalculatorValues,
   getValuesFromLoggedNights,
   stepNightsText,
-} from '../../src/domain/calculatorForm.js';
+} from '../../src/domain/tools/calculatorForm.js';
 
 function evaluateValues(overrides) {
   return evaluateCalculatorValues({

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { addDaysToDay } from '../../src/domain/dates.js';
 import { calculateDeadline, listReminderTimes } from '../../src/domain/deadlines.js';
-import { getDeadlineBadge } from '../../src/domain/documentLabels.js';
+import { getDeadlineBadge } from '../../src/domain/documents/documentLabels.js';
 
 const MS_PER_DAY = 86_400_000;
 const dayArbitrary = fc.nat(7300).map((dayCount) => addDaysToDay('2015-01-01', dayCount));

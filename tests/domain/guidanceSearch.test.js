@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { ARTICLES } from '../../src/content/guidance/index.js';
-import { listArticles, searchArticles } from '../../src/domain/guidanceSearch.js';
+import { listArticles, searchArticles } from '../../src/domain/tools/guidanceSearch.js';
 
 function searchIds(query) {
   return searchArticles(query).map(({ id }) => id);

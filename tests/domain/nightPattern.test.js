@@ -3,7 +3,7 @@ import {
   listPatternDates,
   listSampleCycleDays,
   swapWeeks,
-} from '../../src/domain/nightPattern.js';
+} from '../../src/domain/nights/nightPattern.js';
 
 const ALTERNATE_SUNDAYS = { cycleStart: '2027-01-04', nightIndexes: [6] };
 

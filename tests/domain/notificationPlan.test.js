@@ -1,5 +1,8 @@
 import * as fc from 'fast-check';
-import { getAlertTimestamp, planNotifications } from '../../src/domain/notificationPlan.js';
+import {
+  getAlertTimestamp,
+  planNotifications,
+} from '../../src/domain/reminders/notificationPlan.js';
 
 const NOW = new Date('2027-01-11T10:00:00.000Z');
 const REMINDER = { at: '2027-01-11T12:00:00.000Z', alertMinutesBefore: 0, done: false };

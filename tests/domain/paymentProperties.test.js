@@ -1,10 +1,18 @@
 import * as fc from 'fast-check';
-import { listTransfers, summarizeArrears, summarizePayments } from '../../src/domain/arrears.js';
-import { planBankImport } from '../../src/domain/bankImport.js';
+import {
+  listTransfers,
+  summarizeArrears,
+  summarizePayments,
+} from '../../src/domain/payments/arrears.js';
+import { planBankImport } from '../../src/domain/bank/bankImport.js';
 import { addDaysToDay } from '../../src/domain/dates.js';
 import { sumPence } from '../../src/domain/money.js';
-import { addPayments, applyCredit, removePayments } from '../../src/domain/paymentEdits.js';
-import { buildPaymentLedger } from '../../src/domain/paymentLedger.js';
+import {
+  addPayments,
+  applyCredit,
+  removePayments,
+} from '../../src/domain/payments/paymentEdits.js';
+import { buildPaymentLedger } from '../../src/domain/payments/paymentLedger.js';
 
 const TODAY = '2027-01-11';
 const SCOPE = { today: TODAY, role: 'receiver', generateId: () => crypto.randomUUID() };

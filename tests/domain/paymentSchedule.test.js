@@ -1,4 +1,4 @@
-import { listDueDates, planSchedule } from '../../src/domain/paymentSchedule.js';
+import { listDueDates, planSchedule } from '../../src/domain/payments/paymentSchedule.js';
 
 test.each([
   ['weekly', '2026-03-22', '2026-04-05', ['2026-03-22', '2026-03-29', '2026-04-05']],

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { getPlanAccess } from '../../src/domain/planAccess.js';
-import { describeOffer, describePlanStatus } from '../../src/domain/planLabels.js';
-import { getSavingPercent } from '../../src/domain/planProducts.js';
+import { getPlanAccess } from '../../src/domain/plan/planAccess.js';
+import { describeOffer, describePlanStatus } from '../../src/domain/plan/planLabels.js';
+import { getSavingPercent } from '../../src/domain/plan/planProducts.js';
 
 const LAST_CHECKED_AT = '2027-01-11T10:00:00.000Z';
 

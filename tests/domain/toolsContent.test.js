@@ -2,8 +2,8 @@ import { BENEFITS_HELP, CALCULATOR_HELP } from '../../src/content/calculatorHelp
 import { ARTICLES, getArticle } from '../../src/content/guidance/index.js';
 import { LETTER_TEMPLATES } from '../../src/content/letters/index.js';
 import { NATIONS, SUPPORT_ENTRIES } from '../../src/content/supportDirectory.js';
-import { listContactLinks, parseArticleId } from '../../src/domain/links.js';
-import { getSupportEntry, listSupportEntries } from '../../src/domain/supportEntries.js';
+import { listContactLinks, parseArticleId } from '../../src/domain/tools/links.js';
+import { getSupportEntry, listSupportEntries } from '../../src/domain/tools/supportEntries.js';
 
 const OFFICIAL_URL_PATTERN = /^https:\/\/www\.(legislation\.|nidirect\.)?gov\.uk\//;
 

@@ -1,5 +1,5 @@
 import { toDay } from '../../src/domain/dates.js';
-import { getDocumentInput } from '../../src/domain/documentSchema.js';
+import { getDocumentInput } from '../../src/domain/documents/documentSchema.js';
 import {
   markReconsiderationRequested,
   updateDecisionStage,

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { getDocumentInput } from '../../src/domain/documentSchema.js';
+import { getDocumentInput } from '../../src/domain/documents/documentSchema.js';
 import { stageFile, stageRotatedPhoto } from '../../src/services/documentFileService.js';
 import {
   createDocument,

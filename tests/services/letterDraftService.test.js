@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { loadDemoCase } from '../../dev/demo/loadDemoCase.js';
 import { LETTER_TEMPLATES } from '../../src/content/letters/index.js';
-import { composeLetterBody } from '../../src/domain/letters.js';
+import { composeLetterBody } from '../../src/domain/letters/letters.js';
 import {
   getLetter,
   getLetterState,

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { setPlanState } from '../../dev/node/createNodeContext.js';
 import { addDaysToDay } from '../../src/domain/dates.js';
-import { NIGHT_CHOICES } from '../../src/domain/nightEntries.js';
+import { NIGHT_CHOICES } from '../../src/domain/nights/nightEntries.js';
 import { undoNightChange } from '../../src/services/nightChanges.js';
 import {
   confirmPlannedNights,

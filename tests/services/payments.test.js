@@ -1,4 +1,4 @@
-import { createPaymentFormValues } from '../../src/domain/paymentForm.js';
+import { createPaymentFormValues } from '../../src/domain/payments/paymentForm.js';
 import {
   correctCollectFees,
   deletePayments,

@@ -1,6 +1,6 @@
 import { toDay } from '../../src/domain/dates.js';
-import { getDocumentInput } from '../../src/domain/documentSchema.js';
-import { getReconsiderationDeadline } from '../../src/domain/letterDecision.js';
+import { getDocumentInput } from '../../src/domain/documents/documentSchema.js';
+import { getReconsiderationDeadline } from '../../src/domain/letters/letterDecision.js';
 import { updateDecisionStage } from '../../src/services/decisionService.js';
 import { deleteDocument, getDocument, updateDocument } from '../../src/services/documentService.js';
 import { getLetter, saveLetterBody, startLetter } from '../../src/services/letterDraftService.js';

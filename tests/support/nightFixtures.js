@@ -1,5 +1,5 @@
 import { addDaysToDay } from '../../src/domain/dates.js';
-import { createDefaultPattern } from '../../src/domain/nightPattern.js';
+import { createDefaultPattern } from '../../src/domain/nights/nightPattern.js';
 import { logNights, saveNightDetails } from '../../src/services/nightLogService.js';
 import { listNights } from '../../src/services/nightService.js';
 import { createContextWithCase, TEST_TODAY } from './testContext.js';

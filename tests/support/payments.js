@@ -1,4 +1,4 @@
-import { selectStatementRows } from '../../src/domain/bankCandidates.js';
+import { selectStatementRows } from '../../src/domain/bank/bankCandidates.js';
 import { pickBankStatement } from '../../src/services/bankImportService.js';
 import { savePayment } from '../../src/services/paymentEditService.js';
 import { getPaymentSchedule } from '../../src/services/paymentService.js';

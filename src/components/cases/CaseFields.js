@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../context/ServiceContext.js';
-import { MAX_CHILD_COUNT } from '../../domain/caseSchema.js';
+import { MAX_CHILD_COUNT } from '../../domain/cases/caseSchema.js';
 import { SPACING } from '../../styles/tokens.js';
 import { Button } from '../common/Button.js';
 import { IconButton } from '../common/IconButton.js';

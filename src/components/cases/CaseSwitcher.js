@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useCase } from '../../context/CaseContext.js';
 import { useAppStore, useServiceContext } from '../../context/ServiceContext.js';
 import { createThemedStyles } from '../../context/ThemeContext.js';
-import { ARCHIVED_CASE_TEXT, describeCase } from '../../domain/caseLabels.js';
+import { ARCHIVED_CASE_TEXT, describeCase } from '../../domain/cases/caseLabels.js';
 import { useAction } from '../../hooks/useAction.js';
 import { switchCase } from '../../services/caseService.js';
 import { RADII, SIZES, SPACING } from '../../styles/tokens.js';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServiceContext } from '../../context/ServiceContext.js';
-import { describeOffer } from '../../domain/planLabels.js';
-import { getSavingPercent } from '../../domain/planProducts.js';
+import { describeOffer } from '../../domain/plan/planLabels.js';
+import { getSavingPercent } from '../../domain/plan/planProducts.js';
 import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext.js';
-import { formatTrialLength } from '../../domain/planLabels.js';
-import { PERIOD_LABELS } from '../../domain/planProducts.js';
+import { formatTrialLength } from '../../domain/plan/planLabels.js';
+import { PERIOD_LABELS } from '../../domain/plan/planProducts.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { Badge } from '../common/Badge.js';

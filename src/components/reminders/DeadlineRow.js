@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../context/ServiceContext.js';
 import { formatNearbyDay } from '../../domain/dates.js';
-import { getDeadlineBadge } from '../../domain/documentLabels.js';
+import { getDeadlineBadge } from '../../domain/documents/documentLabels.js';
 import { ListRow } from '../cards/ListRow.js';
 
 /** A decision's countdown, which opens the decision. */

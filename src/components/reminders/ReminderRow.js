@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOverdue } from '../../domain/agenda.js';
+import { isOverdue } from '../../domain/reminders/agenda.js';
 import { toDay } from '../../domain/dates.js';
-import { formatNearbyTimestamp, getReminderIcon } from '../../domain/reminderLabels.js';
+import { formatNearbyTimestamp, getReminderIcon } from '../../domain/reminders/reminderLabels.js';
 import { ListRow } from '../cards/ListRow.js';
 
 const OVERDUE_BADGE = { label: 'Overdue', tone: 'error' };

@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES, MAX_PDF_PAGE_COUNT } from '../../domain/documentLimits.js';
+import { MAX_FILE_BYTES, MAX_PDF_PAGE_COUNT } from '../../domain/documents/documentLimits.js';
 import { formatCount, formatFileSize } from '../../domain/text.js';
 
 export const DOCUMENT_MESSAGES = {

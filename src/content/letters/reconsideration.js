@@ -1,5 +1,5 @@
 import { formatLongDay } from '../../domain/dates.js';
-import { getReconsiderationDeadline } from '../../domain/letterDecision.js';
+import { getReconsiderationDeadline } from '../../domain/letters/letterDecision.js';
 import {
   describeEnclosures,
   EVIDENCE_QUESTION,

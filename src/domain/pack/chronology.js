@@ -1,8 +1,8 @@
-import { compareByDate } from '../arrears.js';
+import { compareByDate } from '../payments/arrears.js';
 import { formatShortDay, formatTime, toDay } from '../dates.js';
 import { groupBy } from '../groupBy.js';
 import { formatPence } from '../money.js';
-import { describeWindowCount } from '../nightLabels.js';
+import { describeWindowCount } from '../nights/nightLabels.js';
 import { getWindowStart } from '../sharedCare.js';
 import { formatCount } from '../text.js';
 import { describeMonthDays } from './nightSchedule.js';

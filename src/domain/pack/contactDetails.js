@@ -1,5 +1,5 @@
 import { formatShortDay, toDay } from '../dates.js';
-import { splitLines } from '../profileSchema.js';
+import { splitLines } from '../letters/profileSchema.js';
 
 // Shorter values, such as a house number alone, would match ordinary text.
 const MIN_VALUE_LENGTH = 4;

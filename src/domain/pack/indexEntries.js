@@ -1,9 +1,9 @@
 import { getLetterTitle } from '../../content/letters/index.js';
-import { getCallTitle } from '../callLabels.js';
+import { getCallTitle } from '../calls/callLabels.js';
 import { formatDay, formatShortDay, formatTime, toDay } from '../dates.js';
-import { describeFiles, DOCUMENT_KIND_LABELS } from '../documentLabels.js';
+import { describeFiles, DOCUMENT_KIND_LABELS } from '../documents/documentLabels.js';
 import { formatPence } from '../money.js';
-import { formatNightCounts } from '../nightLabels.js';
+import { formatNightCounts } from '../nights/nightLabels.js';
 import { formatCount } from '../text.js';
 import { isSchedule } from './packItems.js';
 

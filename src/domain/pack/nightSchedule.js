@@ -1,7 +1,7 @@
 import { getMonthEnd, getMonthStart } from '../calendar.js';
 import { formatLongDay, formatMonth } from '../dates.js';
 import { groupBy } from '../groupBy.js';
-import { summarizeDays } from '../nightCalendar.js';
+import { summarizeDays } from '../nights/nightCalendar.js';
 import { findBandChanges, isCountedNight, isUserPayer } from '../sharedCare.js';
 import { formatList } from '../text.js';
 import { getEntryTiming, toNightEntry } from './entryTiming.js';

@@ -1,10 +1,10 @@
 import { PACK_PURPOSES } from '../../content/packPurposes.js';
-import { ROLE_LABELS } from '../../domain/caseLabels.js';
+import { ROLE_LABELS } from '../../domain/cases/caseLabels.js';
 import { formatLongDay } from '../../domain/dates.js';
 import { groupBy } from '../../domain/groupBy.js';
 import { formatPence } from '../../domain/money.js';
 import { describeBalance, splitAmountsDue } from '../../domain/pack/ledgerFigures.js';
-import { splitLines } from '../../domain/profileSchema.js';
+import { splitLines } from '../../domain/letters/profileSchema.js';
 import { WINDOW_DAY_COUNT } from '../../domain/sharedCare.js';
 import { formatCount, formatList } from '../../domain/text.js';
 import { markup } from '../html.js';

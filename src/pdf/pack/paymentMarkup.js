@@ -2,7 +2,7 @@ import { formatLongDay, formatShortDay } from '../../domain/dates.js';
 import { formatPence } from '../../domain/money.js';
 import { describeEntryTiming } from '../../domain/pack/entryTiming.js';
 import { describeAllocation, splitAmountsDue } from '../../domain/pack/ledgerFigures.js';
-import { PAYMENT_METHOD_LABELS } from '../../domain/paymentLabels.js';
+import { PAYMENT_METHOD_LABELS } from '../../domain/payments/paymentLabels.js';
 import { formatCount } from '../../domain/text.js';
 import { markup } from '../html.js';
 import {

@@ -1,4 +1,4 @@
-import { findProductPeriod, PRODUCT_IDS } from '../../domain/planProducts.js';
+import { findProductPeriod, PRODUCT_IDS } from '../../domain/plan/planProducts.js';
 
 const APP_STORE_PRODUCT_IDS = Object.values(PRODUCT_IDS);
 const MICROS_PER_UNIT = 1_000_000;

@@ -1,5 +1,5 @@
 import { AppError } from '../../domain/errors.js';
-import { getPlanAccess, isCurrentPlan } from '../../domain/planAccess.js';
+import { getPlanAccess, isCurrentPlan } from '../../domain/plan/planAccess.js';
 
 /**
  * Implements `Billing` on an App Store or Google Play `client`. `nativeModule` is null in a build

@@ -1,5 +1,5 @@
 import { AppError } from '../../domain/errors.js';
-import { findProductPeriod, PRODUCT_IDS } from '../../domain/planProducts.js';
+import { findProductPeriod, PRODUCT_IDS } from '../../domain/plan/planProducts.js';
 
 // One subscription with two base plans, so that nobody can hold both.
 const SUBSCRIPTION_ID = 'tallykeep.plan';

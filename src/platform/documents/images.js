@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { JPEG_QUALITY, MAX_IMAGE_EDGE_PIXELS } from '../../domain/documentLimits.js';
+import { JPEG_QUALITY, MAX_IMAGE_EDGE_PIXELS } from '../../domain/documents/documentLimits.js';
 import { files } from '../files.js';
 
 // The size is read after decoding, because only then does it follow the EXIF orientation.

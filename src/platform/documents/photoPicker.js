@@ -1,5 +1,5 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { MAX_DOCUMENT_FILE_COUNT } from '../../domain/documentLimits.js';
+import { MAX_DOCUMENT_FILE_COUNT } from '../../domain/documents/documentLimits.js';
 import { adoptPhoto } from './adoptPhoto.js';
 
 export const photoPicker = {

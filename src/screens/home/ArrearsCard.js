@@ -7,7 +7,7 @@ import { Icon } from '../../components/common/Icon.js';
 import { MessageBox } from '../../components/common/MessageBox.js';
 import { useCase } from '../../context/CaseContext.js';
 import { formatPence } from '../../domain/money.js';
-import { describeCredit } from '../../domain/paymentLabels.js';
+import { describeCredit } from '../../domain/payments/paymentLabels.js';
 import { formatCount } from '../../domain/text.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { openSection } from '../../navigation/openSection.js';

@@ -12,7 +12,7 @@ import {
   formatCountRange,
   getBandLabel,
   getPayerName,
-} from '../../domain/nightLabels.js';
+} from '../../domain/nights/nightLabels.js';
 import { formatCount } from '../../domain/text.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { openSection } from '../../navigation/openSection.js';

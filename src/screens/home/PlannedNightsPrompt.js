@@ -3,7 +3,7 @@ import { MessageBox } from '../../components/common/MessageBox.js';
 import { useCase } from '../../context/CaseContext.js';
 import { useToday } from '../../context/ServiceContext.js';
 import { formatNearbyDay } from '../../domain/dates.js';
-import { formatNightRange } from '../../domain/nightLabels.js';
+import { formatNightRange } from '../../domain/nights/nightLabels.js';
 import { formatCount, formatList } from '../../domain/text.js';
 import { useAction } from '../../hooks/useAction.js';
 import { usePlanAccess } from '../../hooks/usePlanAccess.js';

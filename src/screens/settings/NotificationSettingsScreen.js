@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen.js';
 import { PermissionBanner } from '../../components/reminders/PermissionBanner.js';
 import { useServiceContext, useSetting, useToday } from '../../context/ServiceContext.js';
 import { toTimestamp } from '../../domain/dates.js';
-import { getNotificationText } from '../../domain/notificationPlan.js';
+import { getNotificationText } from '../../domain/reminders/notificationPlan.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useForegroundQuery } from '../../hooks/useForegroundQuery.js';
 import {

@@ -1,4 +1,4 @@
-import { getDocumentInput } from '../../../src/domain/documentSchema.js';
+import { getDocumentInput } from '../../../src/domain/documents/documentSchema.js';
 import { updateDecisionStage } from '../../../src/services/decisionService.js';
 import { stageFile } from '../../../src/services/documentFileService.js';
 import {

@@ -9,7 +9,7 @@ import { MessageBox } from '../../../components/common/MessageBox.js';
 import { Touchable } from '../../../components/common/Touchable.js';
 import { useAppStore, useServiceContext } from '../../../context/ServiceContext.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
-import { MAX_DOCUMENT_FILE_COUNT } from '../../../domain/documentLimits.js';
+import { MAX_DOCUMENT_FILE_COUNT } from '../../../domain/documents/documentLimits.js';
 import { formatCount } from '../../../domain/text.js';
 import { useBackButton } from '../../../hooks/useBackButton.js';
 import { RADII, SIZES, SPACING } from '../../../styles/tokens.js';

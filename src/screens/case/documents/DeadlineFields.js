@@ -8,8 +8,14 @@ import { SwitchRow } from '../../../components/forms/SwitchRow.js';
 import { DEADLINE_GUIDANCE, LETTER_DATE_NOTICE } from '../../../content/decisionGuidance.js';
 import { useToday } from '../../../context/ServiceContext.js';
 import { formatDay, formatNearbyDay, formatShortDay } from '../../../domain/dates.js';
-import { getStatutoryDeadline, requiresNoticeDate } from '../../../domain/decisionStages.js';
-import { DEADLINE_ACTION_LABELS, getDeadlineBadge } from '../../../domain/documentLabels.js';
+import {
+  getStatutoryDeadline,
+  requiresNoticeDate,
+} from '../../../domain/documents/decisionStages.js';
+import {
+  DEADLINE_ACTION_LABELS,
+  getDeadlineBadge,
+} from '../../../domain/documents/documentLabels.js';
 import { getLatestRecordDay } from '../../../domain/fieldSchemas.js';
 
 function DeadlineMessage({ deadlineType, deadlineDate, today }) {

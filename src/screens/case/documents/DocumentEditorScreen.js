@@ -4,7 +4,7 @@ import { FormScreen } from '../../../components/forms/FormScreen.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { getDocumentInput } from '../../../domain/documentSchema.js';
+import { getDocumentInput } from '../../../domain/documents/documentSchema.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';

@@ -4,12 +4,12 @@ import { DateField } from '../../../components/forms/DateField.js';
 import { FormField } from '../../../components/forms/FormField.js';
 import { TextField } from '../../../components/forms/TextField.js';
 import { useToday } from '../../../context/ServiceContext.js';
-import { listDecisionStages } from '../../../domain/decisionStages.js';
+import { listDecisionStages } from '../../../domain/documents/decisionStages.js';
 import {
   DECISION_TYPE_LABELS,
   DOCUMENT_KIND_LABELS,
   getDefaultDecisionTitle,
-} from '../../../domain/documentLabels.js';
+} from '../../../domain/documents/documentLabels.js';
 import { getLatestRecordDay } from '../../../domain/fieldSchemas.js';
 import { DeadlineFields } from './DeadlineFields.js';
 

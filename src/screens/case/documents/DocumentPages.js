@@ -5,7 +5,7 @@ import { Icon } from '../../../components/common/Icon.js';
 import { Touchable } from '../../../components/common/Touchable.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
-import { isPhoto } from '../../../domain/fileFormats.js';
+import { isPhoto } from '../../../domain/documents/fileFormats.js';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused.js';
 import { RADII, SIZES, SPACING } from '../../../styles/tokens.js';
 import { PageGrid } from './PageGrid.js';

@@ -9,8 +9,8 @@ import {
   DOCUMENT_KIND_LABELS,
   getDeadlineBadge,
   getStageLabel,
-} from '../../../domain/documentLabels.js';
-import { isPhoto } from '../../../domain/fileFormats.js';
+} from '../../../domain/documents/documentLabels.js';
+import { isPhoto } from '../../../domain/documents/fileFormats.js';
 import { RADII, SIZES } from '../../../styles/tokens.js';
 
 const KIND_ICONS = {

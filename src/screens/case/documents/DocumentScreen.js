@@ -15,7 +15,7 @@ import {
   DECISION_TYPE_LABELS,
   describeFiles,
   DOCUMENT_KIND_LABELS,
-} from '../../../domain/documentLabels.js';
+} from '../../../domain/documents/documentLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';

@@ -4,8 +4,8 @@ import { ButtonRow } from '../../../components/common/ButtonRow.js';
 import { ErrorState, LoadingState } from '../../../components/common/QueryBoundary.js';
 import { Screen } from '../../../components/layout/Screen.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { countPages, getPageRangeLabel } from '../../../domain/documentLabels.js';
-import { isPhoto } from '../../../domain/fileFormats.js';
+import { countPages, getPageRangeLabel } from '../../../domain/documents/documentLabels.js';
+import { isPhoto } from '../../../domain/documents/fileFormats.js';
 import { writePhotoPdf } from '../../../services/documentFileService.js';
 import { discardPaths } from '../../../services/storageService.js';
 

@@ -4,8 +4,8 @@ import { Icon } from '../../../components/common/Icon.js';
 import { Touchable } from '../../../components/common/Touchable.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
-import { getPageRangeLabel } from '../../../domain/documentLabels.js';
-import { isPhoto } from '../../../domain/fileFormats.js';
+import { getPageRangeLabel } from '../../../domain/documents/documentLabels.js';
+import { isPhoto } from '../../../domain/documents/fileFormats.js';
 import { RADII, SPACING } from '../../../styles/tokens.js';
 
 function Tile({ caption, label = caption, onPress, frameStyle, children }) {

@@ -4,8 +4,8 @@ import { ButtonRow } from '../../../components/common/ButtonRow.js';
 import { Sheet } from '../../../components/overlays/Sheet.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
-import { getPageRangeLabel } from '../../../domain/documentLabels.js';
-import { isPhoto } from '../../../domain/fileFormats.js';
+import { getPageRangeLabel } from '../../../domain/documents/documentLabels.js';
+import { isPhoto } from '../../../domain/documents/fileFormats.js';
 import { RADII } from '../../../styles/tokens.js';
 
 /** The actions on the file at `index`. `onMove` receives its new index. */

@@ -5,8 +5,8 @@ import { AppText } from '../../../components/common/AppText.js';
 import { Button } from '../../../components/common/Button.js';
 import { StepHeader } from '../../../components/common/StepHeader.js';
 import { STAGE_GUIDANCE } from '../../../content/decisionGuidance.js';
-import { listDecisionStages } from '../../../domain/decisionStages.js';
-import { getStageLabel } from '../../../domain/documentLabels.js';
+import { listDecisionStages } from '../../../domain/documents/decisionStages.js';
+import { getStageLabel } from '../../../domain/documents/documentLabels.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { SPACING } from '../../../styles/tokens.js';
 

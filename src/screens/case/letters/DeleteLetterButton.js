@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../../components/common/IconButton.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { getChallengedDecision } from '../../../domain/letterDecision.js';
+import { getChallengedDecision } from '../../../domain/letters/letterDecision.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { useToday } from '../../../context/ServiceContext.js';
 import { formatDay } from '../../../domain/dates.js';
-import { getReconsiderationDeadline } from '../../../domain/letterDecision.js';
+import { getReconsiderationDeadline } from '../../../domain/letters/letterDecision.js';
 
 /** Renders nothing for a letter without a decision date. `lateActions` join a late notice. */
 export function LetterDeadlineNotice({ fields, lateActions = [] }) {

@@ -10,7 +10,7 @@ import { FormScreen } from '../../../components/forms/FormScreen.js';
 import { TextField } from '../../../components/forms/TextField.js';
 import { LETTER_TEMPLATES } from '../../../content/letters/index.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
-import { listAskedQuestions } from '../../../domain/letters.js';
+import { listAskedQuestions } from '../../../domain/letters/letters.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useAutosave } from '../../../hooks/useAutosave.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';

@@ -6,7 +6,7 @@ import { ReadOnlyBanner } from '../../../components/plan/ReadOnlyBanner.js';
 import { LETTER_TEMPLATES } from '../../../content/letters/index.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { formatLongDay } from '../../../domain/dates.js';
-import { listContactLines } from '../../../domain/profileSchema.js';
+import { listContactLines } from '../../../domain/letters/profileSchema.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { exportLetter } from '../../../services/letterService.js';

@@ -9,7 +9,7 @@ import { ReadOnlyBanner } from '../../../components/plan/ReadOnlyBanner.js';
 import { getErrorMessage } from '../../../content/errorMessages/index.js';
 import { getLetterTitle } from '../../../content/letters/index.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { isBodyEdited } from '../../../domain/letters.js';
+import { isBodyEdited } from '../../../domain/letters/letters.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useAutosave } from '../../../hooks/useAutosave.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';

@@ -9,7 +9,7 @@ import { LETTER_TEMPLATES } from '../../../content/letters/index.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { formatDay } from '../../../domain/dates.js';
-import { getDeadlineBadge } from '../../../domain/documentLabels.js';
+import { getDeadlineBadge } from '../../../domain/documents/documentLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { startLetter } from '../../../services/letterDraftService.js';

@@ -1,7 +1,7 @@
 import { MessageBox } from '../../../components/common/MessageBox.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { formatDay } from '../../../domain/dates.js';
-import { getChallengedDecision } from '../../../domain/letterDecision.js';
+import { getChallengedDecision } from '../../../domain/letters/letterDecision.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';

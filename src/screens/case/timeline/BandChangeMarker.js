@@ -4,8 +4,8 @@ import { Icon } from '../../../components/common/Icon.js';
 import { Touchable } from '../../../components/common/Touchable.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
 import { formatNearbyDay } from '../../../domain/dates.js';
-import { describeWindowCount } from '../../../domain/nightLabels.js';
-import { getBandChangeTitle } from '../../../domain/timelineLabels.js';
+import { describeWindowCount } from '../../../domain/nights/nightLabels.js';
+import { getBandChangeTitle } from '../../../domain/timeline/timelineLabels.js';
 import { RADII, SPACING } from '../../../styles/tokens.js';
 
 export function BandChangeMarker({ entry, onPress }) {

@@ -4,13 +4,16 @@ import { ListRow } from '../../../components/cards/ListRow.js';
 import { getLetterTitle } from '../../../content/letters/index.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useToday } from '../../../context/ServiceContext.js';
-import { summarizePayment } from '../../../domain/arrears.js';
-import { getCallTitle } from '../../../domain/callLabels.js';
+import { summarizePayment } from '../../../domain/payments/arrears.js';
+import { getCallTitle } from '../../../domain/calls/callLabels.js';
 import { formatNearbyDay } from '../../../domain/dates.js';
-import { DOCUMENT_KIND_LABELS, getDeadlineBadge } from '../../../domain/documentLabels.js';
+import {
+  DOCUMENT_KIND_LABELS,
+  getDeadlineBadge,
+} from '../../../domain/documents/documentLabels.js';
 import { formatPence } from '../../../domain/money.js';
-import { getPaymentBadge } from '../../../domain/paymentLabels.js';
-import { describeWeek } from '../../../domain/timelineLabels.js';
+import { getPaymentBadge } from '../../../domain/payments/paymentLabels.js';
+import { describeWeek } from '../../../domain/timeline/timelineLabels.js';
 import { getRecordRoute } from '../../../navigation/getRecordRoute.js';
 import { openSection } from '../../../navigation/openSection.js';
 import { BandChangeMarker } from './BandChangeMarker.js';

@@ -8,7 +8,7 @@ import { FilterChips } from '../../../components/common/FilterChips.js';
 import { QueryBoundary } from '../../../components/common/QueryBoundary.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { formatMonth } from '../../../domain/dates.js';
-import { TIMELINE_TYPES } from '../../../domain/timeline.js';
+import { TIMELINE_TYPES } from '../../../domain/timeline/timeline.js';
 import { usePagedQuery } from '../../../hooks/useServiceQuery.js';
 import { openSection } from '../../../navigation/openSection.js';
 import { listTimelineEntries } from '../../../services/timelineService.js';

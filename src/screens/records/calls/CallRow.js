@@ -3,7 +3,7 @@ import { AppText } from '../../../components/common/AppText.js';
 import { Badge } from '../../../components/common/Badge.js';
 import { IconTile } from '../../../components/common/IconTile.js';
 import { Touchable } from '../../../components/common/Touchable.js';
-import { describeCall, getCallTitle, getFollowUpBadge } from '../../../domain/callLabels.js';
+import { describeCall, getCallTitle, getFollowUpBadge } from '../../../domain/calls/callLabels.js';
 import { toDay } from '../../../domain/dates.js';
 import { SPACING } from '../../../styles/tokens.js';
 

@@ -3,7 +3,7 @@ import { Card } from '../../../components/cards/Card.js';
 import { AppText } from '../../../components/common/AppText.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
 import { splitIntoWeeks } from '../../../domain/calendar.js';
-import { formatNightCounts, formatShortMonth } from '../../../domain/nightLabels.js';
+import { formatNightCounts, formatShortMonth } from '../../../domain/nights/nightLabels.js';
 import { RADII, SPACING } from '../../../styles/tokens.js';
 import { useDayKindStyles } from './dayAppearance.js';
 

@@ -3,7 +3,7 @@ import { AppText } from '../../../components/common/AppText.js';
 import { Button } from '../../../components/common/Button.js';
 import { ButtonRow } from '../../../components/common/ButtonRow.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { getPayerName } from '../../../domain/nightLabels.js';
+import { getPayerName } from '../../../domain/nights/nightLabels.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 
 export function NightActions({ monthStart, onStartSelection }) {

@@ -3,7 +3,7 @@ import { RowGroup } from '../../../components/cards/Card.js';
 import { ChipField } from '../../../components/forms/ChipField.js';
 import { SwitchRow } from '../../../components/forms/SwitchRow.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { getStayLabel } from '../../../domain/nightLabels.js';
+import { getStayLabel } from '../../../domain/nights/nightLabels.js';
 import { isUserPayer } from '../../../domain/sharedCare.js';
 
 function listOptions(caseRecord, unchangedLabel) {

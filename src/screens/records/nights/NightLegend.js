@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText.js';
 import { Icon } from '../../../components/common/Icon.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { getStayLabel } from '../../../domain/nightLabels.js';
+import { getStayLabel } from '../../../domain/nights/nightLabels.js';
 import { isUserPayer } from '../../../domain/sharedCare.js';
 import { SPACING } from '../../../styles/tokens.js';
 import { useDayKindStyles } from './dayAppearance.js';

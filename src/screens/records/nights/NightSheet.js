@@ -11,13 +11,13 @@ import { ReadOnlyBanner } from '../../../components/plan/ReadOnlyBanner.js';
 import { getErrorMessage } from '../../../content/errorMessages/index.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
-import { getCurrentChoice, getPayerChoice } from '../../../domain/nightEntries.js';
+import { getCurrentChoice, getPayerChoice } from '../../../domain/nights/nightEntries.js';
 import {
   capitalizeText,
   describeNights,
   formatNightRange,
   getPayerName,
-} from '../../../domain/nightLabels.js';
+} from '../../../domain/nights/nightLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';

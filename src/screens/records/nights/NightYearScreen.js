@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { Screen } from '../../../components/layout/Screen.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { formatShortMonth, getPayerName } from '../../../domain/nightLabels.js';
+import { formatShortMonth, getPayerName } from '../../../domain/nights/nightLabels.js';
 import { formatCount, formatList } from '../../../domain/text.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { openSection } from '../../../navigation/openSection.js';

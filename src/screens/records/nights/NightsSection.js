@@ -5,7 +5,7 @@ import { ScrollPage } from '../../../components/layout/Screen.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { formatNearbyDay } from '../../../domain/dates.js';
-import { getPayerName } from '../../../domain/nightLabels.js';
+import { getPayerName } from '../../../domain/nights/nightLabels.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { useToast } from '../../../hooks/useToast.js';

@@ -5,13 +5,13 @@ import { ChipField } from '../../../components/forms/ChipField.js';
 import { FieldFrame } from '../../../components/forms/FieldFrame.js';
 import { useToday } from '../../../context/ServiceContext.js';
 import { WEEKDAY_NAMES } from '../../../domain/calendar.js';
-import { formatNightRange } from '../../../domain/nightLabels.js';
+import { formatNightRange } from '../../../domain/nights/nightLabels.js';
 import {
   findPreset,
   getWeeklyNightIndexes,
   PRESET_NIGHT_INDEXES,
   swapWeeks,
-} from '../../../domain/nightPattern.js';
+} from '../../../domain/nights/nightPattern.js';
 import { SPACING } from '../../../styles/tokens.js';
 import { DayCell } from './DayCell.js';
 import { WeekGrid, WeekGridCard } from './WeekGrid.js';

@@ -6,7 +6,7 @@ import { SelectableRow } from '../../../components/forms/SelectableRow.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { formatDay } from '../../../domain/dates.js';
-import { capitalizeText } from '../../../domain/nightLabels.js';
+import { capitalizeText } from '../../../domain/nights/nightLabels.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';

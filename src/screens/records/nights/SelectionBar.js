@@ -7,7 +7,7 @@ import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
 import { countRangeDays } from '../../../domain/calendar.js';
-import { describeAddedNights, formatNightRange } from '../../../domain/nightLabels.js';
+import { describeAddedNights, formatNightRange } from '../../../domain/nights/nightLabels.js';
 import { formatCount } from '../../../domain/text.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useToast } from '../../../hooks/useToast.js';

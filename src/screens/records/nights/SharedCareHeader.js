@@ -14,7 +14,7 @@ import {
   describeNextBand,
   getBandLabel,
   getPayerName,
-} from '../../../domain/nightLabels.js';
+} from '../../../domain/nights/nightLabels.js';
 import { WINDOW_DAY_COUNT } from '../../../domain/sharedCare.js';
 import { MAX_FONT_SCALES, SIZES, SPACING } from '../../../styles/tokens.js';
 import { BandMeter } from './BandMeter.js';

@@ -7,7 +7,7 @@ import { RadioField } from '../../../components/forms/RadioField.js';
 import { AmountField } from '../../../components/forms/TextField.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
-import { RECEIPT_WORDS } from '../../../domain/paymentLabels.js';
+import { RECEIPT_WORDS } from '../../../domain/payments/paymentLabels.js';
 import { formatCount } from '../../../domain/text.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/common/AppText.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
 import { formatMonth } from '../../../domain/dates.js';
 import { formatPence } from '../../../domain/money.js';
-import { describeCredit, RECEIPT_WORDS } from '../../../domain/paymentLabels.js';
+import { describeCredit, RECEIPT_WORDS } from '../../../domain/payments/paymentLabels.js';
 import { SPACING } from '../../../styles/tokens.js';
 
 const BAR_HEIGHT = 46;

@@ -6,7 +6,7 @@ import { Sheet } from '../../../components/overlays/Sheet.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { formatPence, sumPence } from '../../../domain/money.js';
-import { RECEIPT_WORDS } from '../../../domain/paymentLabels.js';
+import { RECEIPT_WORDS } from '../../../domain/payments/paymentLabels.js';
 import { formatCount } from '../../../domain/text.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useUndoToast } from '../../../hooks/useUndoToast.js';

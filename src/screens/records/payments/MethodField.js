@@ -1,6 +1,6 @@
 import { ChipField } from '../../../components/forms/ChipField.js';
 import { FormField } from '../../../components/forms/FormField.js';
-import { PAYMENT_METHOD_LABELS } from '../../../domain/paymentLabels.js';
+import { PAYMENT_METHOD_LABELS } from '../../../domain/payments/paymentLabels.js';
 
 const METHOD_OPTIONS = Object.entries(PAYMENT_METHOD_LABELS).map(([value, label]) => ({
   value,

@@ -6,11 +6,14 @@ import {
   describeCollectFee,
   hasFeeDifference,
   hasPossibleFeeDifference,
-} from '../../../domain/collectFee.js';
+} from '../../../domain/payments/collectFee.js';
 import { formatShortDay } from '../../../domain/dates.js';
 import { formatAmountText, formatPence } from '../../../domain/money.js';
-import { findRelatedOpenPayment, summarizePaymentForm } from '../../../domain/paymentForm.js';
-import { describeReceipts, getPaymentBadge } from '../../../domain/paymentLabels.js';
+import {
+  findRelatedOpenPayment,
+  summarizePaymentForm,
+} from '../../../domain/payments/paymentForm.js';
+import { describeReceipts, getPaymentBadge } from '../../../domain/payments/paymentLabels.js';
 
 /** Adding a second amount due for money that settles an existing one would leave false arrears. */
 export function OpenPaymentNotice({ form, openPayments, onChoose }) {

@@ -9,7 +9,10 @@ import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useToday } from '../../../context/ServiceContext.js';
 import { getLatestRecordDay } from '../../../domain/fieldSchemas.js';
 import { formatPence } from '../../../domain/money.js';
-import { createPaymentFormValues, mergePaymentFormValues } from '../../../domain/paymentForm.js';
+import {
+  createPaymentFormValues,
+  mergePaymentFormValues,
+} from '../../../domain/payments/paymentForm.js';
 import { formatCount } from '../../../domain/text.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';

@@ -15,7 +15,7 @@ import {
   describeReceipts,
   getPaymentBadge,
   getPaymentTitle,
-} from '../../../domain/paymentLabels.js';
+} from '../../../domain/payments/paymentLabels.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { SPACING } from '../../../styles/tokens.js';
 import { ArrearsSummary } from './ArrearsSummary.js';

@@ -6,7 +6,7 @@ import {
   describeCollectFee,
   hasFeeDifference,
   hasPossibleFeeDifference,
-} from '../../../domain/collectFee.js';
+} from '../../../domain/payments/collectFee.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useUndoToast } from '../../../hooks/useUndoToast.js';
 import {

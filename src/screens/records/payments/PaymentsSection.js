@@ -4,7 +4,7 @@ import { Button } from '../../../components/common/Button.js';
 import { EmptyPage } from '../../../components/common/EmptyState.js';
 import { QueryBoundary } from '../../../components/common/QueryBoundary.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { RECEIPT_WORDS } from '../../../domain/paymentLabels.js';
+import { RECEIPT_WORDS } from '../../../domain/payments/paymentLabels.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { usePagedQuery } from '../../../hooks/useServiceQuery.js';
 import { getPaymentOverview } from '../../../services/paymentService.js';

@@ -10,9 +10,9 @@ import { useCase } from '../../../context/CaseContext.js';
 import { useToday } from '../../../context/ServiceContext.js';
 import { formatShortDay } from '../../../domain/dates.js';
 import { formatPence } from '../../../domain/money.js';
-import { createBlankReceipt } from '../../../domain/paymentForm.js';
-import { RECEIPT_WORDS } from '../../../domain/paymentLabels.js';
-import { getDefaultReceiptDate } from '../../../domain/paymentSchemas.js';
+import { createBlankReceipt } from '../../../domain/payments/paymentForm.js';
+import { RECEIPT_WORDS } from '../../../domain/payments/paymentLabels.js';
+import { getDefaultReceiptDate } from '../../../domain/payments/paymentSchemas.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 
 const ENTRY_SOURCE_HINTS = {

@@ -5,7 +5,7 @@ import { Button } from '../../../components/common/Button.js';
 import { IconButton } from '../../../components/common/IconButton.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { createThemedStyles } from '../../../context/ThemeContext.js';
-import { RECEIPT_WORDS } from '../../../domain/paymentLabels.js';
+import { RECEIPT_WORDS } from '../../../domain/payments/paymentLabels.js';
 import { useBackButton } from '../../../hooks/useBackButton.js';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused.js';
 import { SPACING } from '../../../styles/tokens.js';

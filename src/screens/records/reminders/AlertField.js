@@ -3,12 +3,12 @@ import { ChipField } from '../../../components/forms/ChipField.js';
 import { FormField } from '../../../components/forms/FormField.js';
 import { PermissionBanner } from '../../../components/reminders/PermissionBanner.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { getAlertTimestamp, hasSameAlertTime } from '../../../domain/notificationPlan.js';
+import { getAlertTimestamp, hasSameAlertTime } from '../../../domain/reminders/notificationPlan.js';
 import {
   ARCHIVED_CASE_NOTICE,
   describeAlert,
   getAlertOptions,
-} from '../../../domain/reminderLabels.js';
+} from '../../../domain/reminders/reminderLabels.js';
 import { useCurrentTimestamp } from '../../../hooks/useCurrentTimestamp.js';
 import { useForegroundQuery } from '../../../hooks/useForegroundQuery.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';

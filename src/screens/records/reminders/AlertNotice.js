@@ -2,7 +2,7 @@ import { MessageBox } from '../../../components/common/MessageBox.js';
 import { PermissionBanner } from '../../../components/reminders/PermissionBanner.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext, useSetting } from '../../../context/ServiceContext.js';
-import { ARCHIVED_CASE_NOTICE } from '../../../domain/reminderLabels.js';
+import { ARCHIVED_CASE_NOTICE } from '../../../domain/reminders/reminderLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useForegroundQuery } from '../../../hooks/useForegroundQuery.js';
 import { getNotificationPermission } from '../../../services/notificationService.js';

@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/cards/ListRow.js';
 import { Button } from '../../../components/common/Button.js';
 import { IconButton } from '../../../components/common/IconButton.js';
 import { FieldFrame } from '../../../components/forms/FieldFrame.js';
-import { LINKED_TYPE_ICONS } from '../../../domain/reminderLabels.js';
+import { LINKED_TYPE_ICONS } from '../../../domain/reminders/reminderLabels.js';
 import { getRecordRoute } from '../../../navigation/getRecordRoute.js';
 import { LinkPickerSheet } from './LinkPickerSheet.js';
 

@@ -7,7 +7,7 @@ import { QueryBoundary } from '../../../components/common/QueryBoundary.js';
 import { SegmentedControl } from '../../../components/common/SegmentedControl.js';
 import { Sheet } from '../../../components/overlays/Sheet.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { LINKED_TYPE_ICONS } from '../../../domain/reminderLabels.js';
+import { LINKED_TYPE_ICONS } from '../../../domain/reminders/reminderLabels.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { listLinkTargets } from '../../../services/reminderLinkService.js';
 

@@ -9,7 +9,7 @@ import { FloatingButton } from '../../../components/common/FloatingButton.js';
 import { IconButton } from '../../../components/common/IconButton.js';
 import { QueryBoundary } from '../../../components/common/QueryBoundary.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { getAgendaHeading } from '../../../domain/agenda.js';
+import { getAgendaHeading } from '../../../domain/reminders/agenda.js';
 import { formatMonth, toDay } from '../../../domain/dates.js';
 import { useCurrentTimestamp } from '../../../hooks/useCurrentTimestamp.js';
 import { usePagedQuery } from '../../../hooks/useServiceQuery.js';

@@ -4,7 +4,7 @@ import { SummaryCard } from '../../../components/cards/SummaryCard.js';
 import { AppText } from '../../../components/common/AppText.js';
 import { SectionHeading } from '../../../components/common/SectionHeading.js';
 import { ScrollPage } from '../../../components/layout/Screen.js';
-import { describeCase } from '../../../domain/caseLabels.js';
+import { describeCase } from '../../../domain/cases/caseLabels.js';
 import { formatShortDay, formatTime, toDay } from '../../../domain/dates.js';
 import { formatCount, formatFileSize, formatInteger } from '../../../domain/text.js';
 

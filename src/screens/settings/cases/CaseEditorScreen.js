@@ -2,7 +2,10 @@ import { CaseFields, EMPTY_CASE } from '../../../components/cases/CaseFields.js'
 import { FormScreen } from '../../../components/forms/FormScreen.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { DEFAULT_OTHER_PARENT_LABEL, FIXED_ROLE_MESSAGE } from '../../../domain/caseSchema.js';
+import {
+  DEFAULT_OTHER_PARENT_LABEL,
+  FIXED_ROLE_MESSAGE,
+} from '../../../domain/cases/caseSchema.js';
 import { formatCount, formatList } from '../../../domain/text.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';

@@ -6,7 +6,7 @@ import { Button } from '../../../components/common/Button.js';
 import { SectionHeading } from '../../../components/common/SectionHeading.js';
 import { Screen } from '../../../components/layout/Screen.js';
 import { useAppStore } from '../../../context/ServiceContext.js';
-import { describeCase } from '../../../domain/caseLabels.js';
+import { describeCase } from '../../../domain/cases/caseLabels.js';
 import { selectActiveCase } from '../../../store/createAppStore.js';
 import { CaseActionsSheet } from './CaseActionsSheet.js';
 

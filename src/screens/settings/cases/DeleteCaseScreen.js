@@ -9,7 +9,7 @@ import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { Screen } from '../../../components/layout/Screen.js';
 import { getErrorMessage } from '../../../content/errorMessages/index.js';
 import { useAppStore, useServiceContext } from '../../../context/ServiceContext.js';
-import { describeCase, describeDeletion } from '../../../domain/caseLabels.js';
+import { describeCase, describeDeletion } from '../../../domain/cases/caseLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { useToast } from '../../../hooks/useToast.js';

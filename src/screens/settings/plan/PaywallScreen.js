@@ -6,7 +6,7 @@ import { Screen } from '../../../components/layout/Screen.js';
 import { Paywall } from '../../../components/plan/Paywall.js';
 import { getErrorMessage } from '../../../content/errorMessages/index.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { UNCONFIRMED_REASON } from '../../../domain/planLabels.js';
+import { UNCONFIRMED_REASON } from '../../../domain/plan/planLabels.js';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused.js';
 import { takeDeferredAction, usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';

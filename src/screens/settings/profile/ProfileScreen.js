@@ -5,7 +5,7 @@ import { FormScreen } from '../../../components/forms/FormScreen.js';
 import { TextField } from '../../../components/forms/TextField.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { toContactValues } from '../../../domain/profileSchema.js';
+import { toContactValues } from '../../../domain/letters/profileSchema.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
 import { getProfile, saveProfile } from '../../../services/profileService.js';

@@ -5,8 +5,8 @@ import { FieldFrame } from '../../../components/forms/FieldFrame.js';
 import { SwitchRow } from '../../../components/forms/SwitchRow.js';
 import { AmountField } from '../../../components/forms/TextField.js';
 import { useCase } from '../../../context/CaseContext.js';
-import { listNightsTexts } from '../../../domain/calculatorForm.js';
-import { MAX_CHILD_COUNT } from '../../../domain/caseSchema.js';
+import { listNightsTexts } from '../../../domain/tools/calculatorForm.js';
+import { MAX_CHILD_COUNT } from '../../../domain/cases/caseSchema.js';
 import { SPACING } from '../../../styles/tokens.js';
 import { CountStepper, NightsStepper } from './StepperRow.js';
 

@@ -14,8 +14,8 @@ import { useCase } from '../../../context/CaseContext.js';
 import {
   createCalculatorValues,
   evaluateCalculatorValues,
-} from '../../../domain/calculatorForm.js';
-import { RATE_TYPE_LABELS } from '../../../domain/calculatorLabels.js';
+} from '../../../domain/tools/calculatorForm.js';
+import { RATE_TYPE_LABELS } from '../../../domain/tools/calculatorLabels.js';
 import { formatPence } from '../../../domain/money.js';
 import { BenefitsSwitch, ChildrenFields, IncomeField } from './CalculatorFields.js';
 import { HelpRow } from './HelpRow.js';

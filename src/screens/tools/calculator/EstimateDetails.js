@@ -6,11 +6,11 @@ import { MessageBox } from '../../../components/common/MessageBox.js';
 import { SectionHeading } from '../../../components/common/SectionHeading.js';
 import { describeBandNights, RATES } from '../../../content/rateText.js';
 import { convertWeeklyToMonthly } from '../../../domain/calculator.js';
-import { getCalculationSection } from '../../../domain/calculatorForm.js';
+import { getCalculationSection } from '../../../domain/tools/calculatorForm.js';
 import {
   describeBandReduction,
   describeCalculationStep,
-} from '../../../domain/calculatorLabels.js';
+} from '../../../domain/tools/calculatorLabels.js';
 import { formatPence } from '../../../domain/money.js';
 import { SPACING } from '../../../styles/tokens.js';
 

@@ -1,7 +1,7 @@
 import { Button } from '../../../components/common/Button.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { getValuesFromLoggedNights } from '../../../domain/calculatorForm.js';
+import { getValuesFromLoggedNights } from '../../../domain/tools/calculatorForm.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { getSharedCareSummary } from '../../../services/nightService.js';

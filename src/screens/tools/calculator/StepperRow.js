@@ -3,7 +3,7 @@ import { AppText } from '../../../components/common/AppText.js';
 import { IconButton } from '../../../components/common/IconButton.js';
 import { createThemedStyles, useTheme } from '../../../context/ThemeContext.js';
 import { DAYS_PER_YEAR } from '../../../domain/calculator.js';
-import { stepNightsText } from '../../../domain/calculatorForm.js';
+import { stepNightsText } from '../../../domain/tools/calculatorForm.js';
 import { FONTS, RADII, SIZES, SPACING, TEXT_STYLES } from '../../../styles/tokens.js';
 
 const MAX_VALUE_FONT_SCALE = 1.4;

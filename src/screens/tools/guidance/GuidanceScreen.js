@@ -7,7 +7,7 @@ import { SegmentedControl } from '../../../components/common/SegmentedControl.js
 import { SearchField } from '../../../components/forms/TextField.js';
 import { Screen } from '../../../components/layout/Screen.js';
 import { TOPIC_NAMES } from '../../../content/guidance/index.js';
-import { listArticles } from '../../../domain/guidanceSearch.js';
+import { listArticles } from '../../../domain/tools/guidanceSearch.js';
 import { formatCount } from '../../../domain/text.js';
 import { ArticleRow } from './ArticleRow.js';
 

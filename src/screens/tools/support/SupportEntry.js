@@ -4,8 +4,8 @@ import { AppText } from '../../../components/common/AppText.js';
 import { Button } from '../../../components/common/Button.js';
 import { ButtonRow } from '../../../components/common/ButtonRow.js';
 import { SUPPORT_CATEGORIES } from '../../../content/supportDirectory.js';
-import { listContactLinks } from '../../../domain/links.js';
-import { describeNations } from '../../../domain/supportEntries.js';
+import { listContactLinks } from '../../../domain/tools/links.js';
+import { describeNations } from '../../../domain/tools/supportEntries.js';
 import { SPACING } from '../../../styles/tokens.js';
 
 const LINK_BUTTONS = {

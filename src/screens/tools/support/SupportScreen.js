@@ -11,8 +11,8 @@ import {
   NATIONS,
   SUPPORT_CATEGORIES,
 } from '../../../content/supportDirectory.js';
-import { createLink } from '../../../domain/links.js';
-import { listSupportEntries } from '../../../domain/supportEntries.js';
+import { createLink } from '../../../domain/tools/links.js';
+import { listSupportEntries } from '../../../domain/tools/supportEntries.js';
 import { useExternalLink } from '../useExternalLink.js';
 import { SupportEntry } from './SupportEntry.js';
 

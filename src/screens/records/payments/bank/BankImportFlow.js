@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { selectStatementRows } from '../../../../domain/bankCandidates.js';
+import { selectStatementRows } from '../../../../domain/bank/bankCandidates.js';
 import { useBackButton } from '../../../../hooks/useBackButton.js';
 import { useIsScreenFocused } from '../../../../hooks/useIsScreenFocused.js';
 import { ChooseFileStep } from './ChooseFileStep.js';

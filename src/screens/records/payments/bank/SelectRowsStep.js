@@ -9,7 +9,7 @@ import { StepHeader } from '../../../../components/common/StepHeader.js';
 import { SelectableRow } from '../../../../components/forms/SelectableRow.js';
 import { Screen } from '../../../../components/layout/Screen.js';
 import { useCase } from '../../../../context/CaseContext.js';
-import { describeGroup, describeStatement } from '../../../../domain/bankLabels.js';
+import { describeGroup, describeStatement } from '../../../../domain/bank/bankLabels.js';
 import { formatShortDay } from '../../../../domain/dates.js';
 import { formatPence } from '../../../../domain/money.js';
 import { formatCount } from '../../../../domain/text.js';
