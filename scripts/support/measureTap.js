@@ -1,7 +1,7 @@
 import { withTimeout } from '../../src/domain/withTimeout.js';
 import { waitUntilIdle } from '../../tests/e2e/support/preview.js';
 
-const RESULT_TIMEOUT_MS = 20_000;
+const RESULT_TIMEOUT_MS = 120_000;
 
 /** Runs in the page: resolves `tapDurationMs` once a DOM change after the next click matches. */
 function watchNextTap(patternSource) {

@@ -1,7 +1,7 @@
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 /** The preview's clock starts here, so that dates in tests and screenshots never change. */
-const PREVIEW_START_TIME = '2027-01-11T10:00:00Z';
+export const PREVIEW_START_TIME = '2027-01-11T10:00:00Z';
 
 const ACTION_TIMEOUT_MS = 45_000;
 const LOAD_TIMEOUT_MS = 180_000;
