@@ -1,4 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../components/common/Button.js';
@@ -50,4 +52,17 @@ function IosDatePicker({ title, mode, value, minimumDate, maximumDate, onConfirm
 }
 
 /** Open while mounted. `mode` is `date` or `time`; `value` and the result are Dates. */
-export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+export function DatePicker({ value, minimumDate, maximumDate, ...pickerProps }) {
+  const SystemDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+  const limitToMaximum = (date) => (maximumDate ? min([date, maximumDate]) : date);
+  return (
+    <SystemDatePicker
+      // iOS displays the nearest date in range without reporting it through `onValueChange`.
+      value={limitToMaximum(minimumDate ? max([value, minimumDate]) : value)}
+      // The library throws when minimumDate > maximumDate, as after a time zone or clock change.
+      minimumDate={minimumDate && limitToMaximum(minimumDate)}
+      maximumDate={maximumDate}
+      {...pickerProps}
+    />
+  );
+}

@@ -31,6 +31,8 @@ export function PdfViewer({ path, label }) {
         source={{ uri }}
         fitPolicy={FIT_WIDTH_POLICY}
         maxScale={MAX_ZOOM_SCALE}
+        // The documented default is true, but the Fabric component on iOS defaults to false.
+        enableDoubleTapZoom
         renderActivityIndicator={() => <LoadingState />}
         onError={handleError}
         style={styles.viewer}
