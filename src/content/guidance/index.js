@@ -70,7 +70,7 @@ const TOPICS = [
     ],
   },
   {
-    topic: 'Challenging CMS',
+    topic: 'Challenging the service',
     articles: [
       RECONSIDERATION_ARTICLE,
       LATE_RECONSIDERATION_ARTICLE,

@@ -13,17 +13,17 @@ export const REPORT_CHANGES_URL =
 // SI 2012/2677, regulation 14.
 export const RECONSIDERATION_PERIOD = '30 days';
 
-export const RECONSIDERATION_LIMIT = `> **Time limit:** To challenge a decision, CMS must receive your request within ${RECONSIDERATION_PERIOD}. Count from the date on the letter.`;
+export const RECONSIDERATION_LIMIT = `> **Time limit:** To challenge a decision, the service must receive your request within ${RECONSIDERATION_PERIOD}. Count from the date on the letter.`;
 
 // Regulation 18.
 export const CHANGE_LIMIT =
-  '> **Time limit:** Report it today. A change usually counts from the day you tell CMS, not the day it happened.';
+  '> **Time limit:** Report it today. A change usually counts from the day you tell the service, not the day it happened.';
 
-export const WRONG_OR_CHANGED_LIMIT = `> **Time limit:** If the decision was wrong, CMS must receive your challenge within ${RECONSIDERATION_PERIOD} of the date on the letter. If things have changed since, report it today: a change usually counts from the day you tell CMS.`;
+export const WRONG_OR_CHANGED_LIMIT = `> **Time limit:** If the decision was wrong, the service must receive your challenge within ${RECONSIDERATION_PERIOD} of the date on the letter. If things have changed since, report it today: a change usually counts from the day you tell the service.`;
 
 // Regulations 58 and 59.
 export const VARIATION_LIMIT =
-  '> **Time limit:** Apply as soon as you can. If CMS asks for evidence or comments, you normally have 14 days. Ask if you need longer.';
+  '> **Time limit:** Apply as soon as you can. If the service asks for evidence or comments, you normally have 14 days. Ask if you need longer.';
 
 function describeBand(band, index, bands) {
   const deduction =

@@ -35,13 +35,13 @@ ${RECONSIDERATION_LIMIT}
 
 ## When today's income is used instead
 
-Current income replaces the HMRC figure when the two differ by ${RATES.incomeChange} or more of that figure. If your case already runs on current income and it hasn't changed for 11 months, CMS may ask for fresh proof.
+Current income replaces the HMRC figure when the two differ by ${RATES.incomeChange} or more of that figure. If your case already runs on current income and it hasn't changed for 11 months, the service may ask for fresh proof.
 
 ## What to do
 
 1. Check which tax year the letter uses. If you pay, compare it with your P60 or tax return.
 2. Check the number of children, other children and nights. Old details can be carried forward.
-3. If you pay into a pension outside your payroll, ask CMS to deduct it and send proof. This isn't automatic.
+3. If you pay into a pension outside your payroll, ask the service to deduct it and send proof. This isn't automatic.
 4. Run the letter's figures through the calculator.
 5. If something is wrong, [ask for a mandatory reconsideration](article:reconsideration). If current income is ${RATES.incomeChange} or more away from the HMRC figure, say so.
 6. Update any standing order from the date on the new schedule. The new amount is due while you challenge it.

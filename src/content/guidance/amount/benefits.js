@@ -51,7 +51,7 @@ Personal Independence Payment, Disability Living Allowance, Child Benefit and Ho
 
 ## What to do
 
-1. Tell CMS which benefit it is, who gets it and when it began.
+1. Tell the service which benefit it is, who gets it and when it began.
 2. Tell it how many nights the children stay with you.
 3. Ask for the new calculation in writing, and check its start date.
 4. Check your benefit statement. Maintenance can be taken straight from a benefit, with a collection fee on top. Make sure you aren't paying twice.

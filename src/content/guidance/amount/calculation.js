@@ -53,7 +53,7 @@ Overnight stays never take these rates below ${RATES.sharedCareMinimum} a week.
 
 1. Find the income, the number of children and the nights on your decision letter.
 2. Put the same figures into the calculator. A gap of a few pence may just be rounding.
-3. If a figure was wrong when CMS decided, [ask it to look again](article:reconsideration).
+3. If a figure was wrong when the service decided, [ask it to look again](article:reconsideration).
 4. If a figure was right then but has changed since, report the change instead.
 
 ## What to keep

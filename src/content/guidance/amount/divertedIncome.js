@@ -35,8 +35,8 @@ ${VARIATION_LIMIT}
 ## Three different problems
 
 - **They take dividends.** These count if you ask and their [unearned income](article:unearned-income) is ${RATES.unearnedIncome} a year or more.
-- **They divert income.** If they control how they are paid and unreasonably send money elsewhere, CMS can add it back. An example might be paying a relative for little work. There is no minimum amount.
-- **They gave false information.** A decision that favoured someone who misstated or withheld a fact can be corrected at any time. Knowingly giving CMS false information risks a fine of up to £1,000.
+- **They divert income.** If they control how they are paid and unreasonably send money elsewhere, the service can add it back. An example might be paying a relative for little work. There is no minimum amount.
+- **They gave false information.** A decision that favoured someone who misstated or withheld a fact can be corrected at any time. Knowingly giving the service false information risks a fine of up to £1,000.
 
 A lifestyle that doesn't fit the declared income isn't a ground by itself. Try to show where the money comes from or goes.
 
@@ -46,7 +46,7 @@ A lifestyle that doesn't fit the declared income isn't a ground by itself. Try t
 2. Look up the company's public records for its directors, shareholders and accounts.
 3. Apply for a variation and name each ground: diversion of income, unearned income or assets.
 4. Set out facts and dates, and keep what you know apart from what you suspect. The other parent normally sees it all.
-5. If CMS refuses, [ask it to look again](article:reconsideration). After that you can [appeal to a tribunal](article:appeal).
+5. If the service refuses, [ask it to look again](article:reconsideration). After that you can [appeal to a tribunal](article:appeal).
 
 ## What to keep
 

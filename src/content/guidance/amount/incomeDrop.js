@@ -39,18 +39,18 @@ ${CHANGE_LIMIT}
 3. Report the change straight away, even if you are still waiting for paperwork. Give the date it happened and the reason.
 4. Say if you have [started getting a benefit](article:benefits). Different rules may apply.
 5. Send the evidence, and ask for the new calculation and its start date in writing.
-6. Keep paying until CMS changes the amount. Anything you hold back becomes arrears. If you can't pay it all, tell CMS before the payment is due.
+6. Keep paying until the service changes the amount. Anything you hold back becomes arrears. If you can't pay it all, tell the service before the payment is due.
 
 If maintenance comes straight out of your wages, report a change of job within 7 days.
 
 ## When your income recovers
 
-CMS may write to say that you must report a rise. Follow the time limit in that letter. If you don't, the higher amount can be backdated to the day your income went up.
+The service may write to say that you must report a rise. Follow the time limit in that letter. If you don't, the higher amount can be backdated to the day your income went up.
 
 ## What to keep
 
 - Payslips from before and after the change.
 - Your P45, redundancy letter or new contract.
-- The date you told CMS, and who you spoke to.
+- The date you told the service, and who you spoke to.
 `,
 };

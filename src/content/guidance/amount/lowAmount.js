@@ -44,11 +44,11 @@ There is nothing to pay when:
 ## What to do
 
 1. Check the reason against what you know.
-2. If they work and get Universal Credit, tell CMS. That benefit brings the flat rate only when they have no earnings.
-3. If they have started work, ask CMS to check [their current income](article:income-rise). When the HMRC figure is nil, any income is enough for a new look.
+2. If they work and get Universal Credit, tell the service. That benefit brings the flat rate only when they have no earnings.
+3. If they have started work, ask the service to check [their current income](article:income-rise). When the HMRC figure is nil, any income is enough for a new look.
 4. If they get a benefit such as State Pension and also have income of over ${RATES.incomeOnFlatRate} a week, ask about a variation.
 5. If the nights are wrong, [send your own record](article:fewer-nights).
-6. If the decision was wrong when it was made, [ask CMS to look again](article:reconsideration). Otherwise, report a change.
+6. If the decision was wrong when it was made, [ask the service to look again](article:reconsideration). Otherwise, report a change.
 
 Even a nil case is looked at again at each annual review. Maintenance that you receive doesn't reduce your benefits.
 

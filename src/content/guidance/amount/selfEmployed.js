@@ -4,7 +4,7 @@ import { CALCULATION_REGULATIONS_URL, RECONSIDERATION_LIMIT } from '../sharedTex
 export const SELF_EMPLOYED_ARTICLE = {
   id: 'self-employed',
   icon: 'hammer',
-  title: "I'm self-employed, or CMS guessed my income",
+  title: "I'm self-employed, or the service guessed my income",
   summary: 'How profit is counted, and how to replace an estimate or default rate.',
   audience: 'payer',
   keywords: [
@@ -32,9 +32,9 @@ Your current income is used instead if it differs from that figure by ${RATES.in
 
 ${RECONSIDERATION_LIMIT}
 
-## If CMS has guessed
+## If the service has guessed
 
-With no usable HMRC figure and little evidence, CMS may estimate your income from average pay for your kind of work.
+With no usable HMRC figure and little evidence, the service may estimate your income from average pay for your kind of work.
 
 If it has too little information to calculate at all, it can set a default rate: ${RATES.defaultRates[0]} a week for one child, ${RATES.defaultRates[1]} for two and ${RATES.defaultRates[2]} for three or more. A default decision can be revised at any time. So can a decision based on a figure that HMRC later amends. The corrected amount follows your real income, which may be higher than the guess.
 

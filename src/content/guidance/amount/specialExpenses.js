@@ -42,15 +42,15 @@ ${VARIATION_LIMIT}
 
 Each of the first four must come to at least ${RATES.weeklyExpense} a week by itself. Disability costs have no minimum.
 
-You can't claim if you pay ${RATES.flatRate} a week or less, if CMS estimated your income, or if you are on a default rate.
+You can't claim if you pay ${RATES.flatRate} a week or less, if the service estimated your income, or if you are on a default rate.
 
 ## What to do
 
 1. Add up each kind of cost for a year, then work out the weekly average.
-2. Tell CMS that you are applying for a special expenses variation, and name each kind.
+2. Tell the service that you are applying for a special expenses variation, and name each kind.
 3. Send the evidence. The other parent normally sees it and can comment, so check it for addresses.
 4. Keep paying the current amount until you have a decision.
-5. If CMS refuses, you can [ask it to look again](article:reconsideration).
+5. If the service refuses, you can [ask it to look again](article:reconsideration).
 
 ## What to keep
 

@@ -34,19 +34,19 @@ ${VARIATION_LIMIT}
 ## What can count
 
 - **Unearned income** of ${RATES.unearnedIncome} a year or more, such as rent, dividends and interest.
-- **Assets** worth more than ${RATES.assetValue}, such as cash, shares, land, gold or cryptocurrency. CMS treats them as earning ${RATES.assetYield} a year. Their main home, business assets and injury compensation are left out.
+- **Assets** worth more than ${RATES.assetValue}, such as cash, shares, land, gold or cryptocurrency. The service treats them as earning ${RATES.assetYield} a year. Their main home, business assets and injury compensation are left out.
 
-What CMS accepts is added to the paying parent's income, and the usual formula is applied to the total. An expensive lifestyle isn't a ground by itself, although it may point you to income that is.
+What the service accepts is added to the paying parent's income, and the usual formula is applied to the total. An expensive lifestyle isn't a ground by itself, although it may point you to income that is.
 
 A variation isn't possible while the case is on a default rate. Nor is it possible while the paying parent or their partner gets a means-tested benefit that brings the flat rate, such as Pension Credit.
 
 ## What to do
 
-1. Tell CMS that you are applying for a variation. Say whether it is for unearned income, assets or both.
+1. Tell the service that you are applying for a variation. Say whether it is for unearned income, assets or both.
 2. List each source as exactly as you can: the address of a let property, the name of a company, or the kind of investment.
-3. Ask CMS to check what HMRC holds.
+3. Ask the service to check what HMRC holds.
 4. Expect the other parent to see your application and evidence. If that worries you, read [the guide on staying safe](article:domestic-abuse) first.
-5. Check the decision. If it is refused or looks too low, [ask CMS to look again](article:reconsideration).
+5. Check the decision. If it is refused or looks too low, [ask the service to look again](article:reconsideration).
 
 ## What to keep
 

@@ -36,9 +36,9 @@ When an older child leaves, maintenance runs to the next end of February, May, A
 1. Find out the course, its level, its weekly hours and when it ends.
 2. If you get the Child Benefit, tell HMRC's Child Benefit office whether your child is staying on or leaving.
 3. Tell the Child Maintenance Service (CMS) as well. Either parent can do this.
-4. If you pay and think that your child has left, give CMS the date and how you know. Keep paying until it confirms the end in writing.
+4. If you pay and think that your child has left, give the service the date and how you know. Keep paying until it confirms the end in writing.
 5. If younger children are still in the case, check the new calculation. The amount falls but doesn't end.
-6. If CMS has the wrong date, [ask it to look again](article:reconsideration).
+6. If the service has the wrong date, [ask it to look again](article:reconsideration).
 
 Arrears are still owed after regular maintenance ends. In Scotland, a young person in education may be able to claim support through the courts up to the age of 25.
 
@@ -46,6 +46,6 @@ Arrears are still owed after regular maintenance ends. In Scotland, a young pers
 
 - A letter from the school or college with the course and dates.
 - Child Benefit letters.
-- The final statement from CMS.
+- The final statement from the service.
 `,
 };

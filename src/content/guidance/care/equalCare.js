@@ -31,7 +31,7 @@ A parent has to pay through the Child Maintenance Service (CMS) only if they giv
 
 Equal nights aren't the same as equal care. At ${RATES.topBandNights} nights or more, the reduced or basic rate is halved and a further ${RATES.topBandDeduction} a week comes off for each such child, but at least ${RATES.sharedCareMinimum} is still due. Nights are only one part of the equal care test.
 
-CMS presumes that the parent who gets Child Benefit gives more of the care. Evidence can show otherwise.
+The service presumes that the parent who gets Child Benefit gives more of the care. Evidence can show otherwise.
 
 ${WRONG_OR_CHANGED_LIMIT}
 
@@ -39,9 +39,9 @@ ${WRONG_OR_CHANGED_LIMIT}
 
 1. Write out a normal fortnight, and the school holidays, for each child.
 2. Note who does the everyday work: school runs, meals, homework, appointments, days off sick and arranging childcare.
-3. If you think care is equal, tell CMS that you are asking about equal day-to-day care, and not only shared care.
+3. If you think care is equal, tell the service that you are asking about equal day-to-day care, and not only shared care.
 4. If you think you do more, answer with the same kind of detail. Don't rely on Child Benefit alone.
-5. Ask for a written decision that deals with day-to-day care. If you disagree, [ask CMS to look again](article:reconsideration), and then [appeal](article:appeal).
+5. Ask for a written decision that deals with day-to-day care. If you disagree, [ask the service to look again](article:reconsideration), and then [appeal](article:appeal).
 
 Payments stay due until the decision is changed.
 

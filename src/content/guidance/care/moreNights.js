@@ -8,7 +8,7 @@ import {
 export const MORE_NIGHTS_ARTICLE = {
   id: 'more-nights',
   icon: 'moon',
-  title: 'My children stay more nights than CMS counted',
+  title: 'My children stay more nights than the service counted',
   summary: 'How nights are counted, and the evidence that moves a band.',
   audience: 'payer',
   keywords: [
@@ -48,7 +48,7 @@ You must be looking after the child, and both of you must stay at the same addre
 1. Count each child's nights for the last 12 months, including school holidays.
 2. Check whether your count is in a different band from the one on your letter. Extra nights inside the same band change nothing.
 3. Write down the pattern that you expect for the next 12 months.
-4. Send CMS the count, the pattern and your evidence. Say whether its decision was wrong at the time or the pattern has changed since.
+4. Send the service the count, the pattern and your evidence. Say whether its decision was wrong at the time or the pattern has changed since.
 5. Keep paying the current amount until you have a new decision.
 
 If you do as much of the day-to-day care as the other parent, read about [equal care](article:equal-care).

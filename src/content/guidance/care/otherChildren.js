@@ -35,9 +35,9 @@ A child counts if you or your partner get Child Benefit for them, or have opted 
 
 On the basic rates, your income is reduced before the formula is applied: by ${RATES.otherChildPercents[1]} for one other child, ${RATES.otherChildPercents[2]} for two and ${RATES.otherChildPercents[3]} for three or more. The reduced rate uses a lower percentage instead. The flat rate doesn't change.
 
-## Children in another CMS case
+## Children in another maintenance case
 
-CMS works out one amount for all the children and divides it equally between them. It then allows for overnight stays separately for each household.
+The service works out one amount for all the children and divides it equally between them. It then allows for overnight stays separately for each household.
 
 ## Children you pay for privately
 
@@ -48,10 +48,10 @@ The calculator covers children in your home. It doesn't cover a second case or a
 ## What to do
 
 1. Check how many other children your decision letter lists.
-2. Tell CMS each missing child's name and date of birth, and when they joined your home or the agreement began.
+2. Tell the service each missing child's name and date of birth, and when they joined your home or the agreement began.
 3. Send the evidence, and ask for a new calculation with its start date.
 4. Keep paying the current amount until that arrives.
-5. Tell CMS when a child moves out or their Child Benefit ends.
+5. Tell the service when a child moves out or their Child Benefit ends.
 
 ## What to keep
 

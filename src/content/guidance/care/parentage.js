@@ -2,7 +2,7 @@ export const PARENTAGE_ARTICLE = {
   id: 'parentage',
   icon: 'finger-print',
   title: 'We disagree about who the parent is',
-  summary: 'When CMS presumes parentage, and how a DNA test fits in.',
+  summary: 'When the service presumes parentage, and how a DNA test fits in.',
   audience: 'both',
   keywords: [
     'DNA test',
@@ -35,14 +35,14 @@ A presumed parent has to pay until they prove otherwise. If there is no presumpt
 
 ## What to do if you are named
 
-1. Tell CMS in writing that you dispute parentage, and why.
+1. Tell the service in writing that you dispute parentage, and why.
 2. Ask how to take an approved DNA test and what it costs. You need an approved test or a court declaration, so check before buying a kit.
 3. Keep paying if you are presumed to be the parent. If payments are on hold, consider putting the money aside.
 4. If you are shown not to be the parent, ask about a refund of the test fee and your payments.
 
 ## What to do if you applied
 
-1. Send CMS anything that supports a presumption.
+1. Send the service anything that supports a presumption.
 2. Reply promptly if it asks you and the child to take a test.
 
 A dispute about parentage goes to a court, not to the usual tribunal. Get advice before either of you refuses a test.

@@ -35,7 +35,7 @@ It can look at a calculation, a variation, or a refusal to change one. It can't 
 2. Say what is wrong with the decision and what it should have been.
 3. Choose whether to attend the hearing. Attending lets you answer questions.
 4. Enclose the reconsideration notice, and send it all to the address on the form.
-5. Read the response from CMS when it comes. You have 1 month from when it was sent to reply.
+5. Read the response from the service when it comes. You have 1 month from when it was sent to reply.
 6. Send your evidence in date order, with numbered pages and an index.
 
 Payments stay due while you wait.

@@ -32,7 +32,7 @@ It can't change a calculation, and it doesn't pause the ${RECONSIDERATION_PERIOD
 
 ## What to do
 
-1. **Complain to CMS.** Write to your caseworker or their manager, with the heading "Complaint". It aims to acknowledge this in 2 working days and resolve it in 15. Those are targets, not rights.
+1. **Complain to the service.** Write to your caseworker or their manager, with the heading "Complaint". It aims to acknowledge this in 2 working days and resolve it in 15. Those are targets, not rights.
 2. **Ask for a senior review.** If you aren't satisfied, ask for the complaint to be escalated, and for a final response in writing.
 3. **Go to the Independent Case Examiner.** Enclose the final response. [See how on GOV.UK](https://www.gov.uk/complain-independent-case-examiner), or write to PO Box 209, Bootle, L20 7WA.
 4. **Ask an MP** to refer it to the Parliamentary and Health Service Ombudsman. You can't go there directly. In Northern Ireland, the last stage is the Northern Ireland Public Services Ombudsman.
@@ -41,7 +41,7 @@ It can't change a calculation, and it doesn't pause the ${RECONSIDERATION_PERIOD
 
 Give your reference, then list what happened in date order. Say how it affected you and the children, and exactly what you want done. Short and factual works best.
 
-If your complaint is upheld, you should get an apology and have the mistake put right. CMS may also make a payment to say sorry, but it doesn't have to.
+If your complaint is upheld, you should get an apology and have the mistake put right. The service may also make a payment to say sorry, but it doesn't have to.
 
 ## What to keep
 

@@ -31,13 +31,13 @@ You may still be able to have the decision changed. The Child Maintenance Servic
 
 ## Asking for more time
 
-You need to show special circumstances that made it impracticable to ask in time. A serious illness or a bereavement might be examples, but CMS decides each case. If it refuses more time, you can't ask for it again for that decision, so give all your reasons the first time.
+You need to show special circumstances that made it impracticable to ask in time. A serious illness or a bereavement might be examples, but the service decides each case. If it refuses more time, you can't ask for it again for that decision, so give all your reasons the first time.
 
 ## When there is no time limit
 
 A decision can be corrected at any time if:
 
-- It came from an official error by the Department for Work and Pensions, which runs CMS, or by HMRC.
+- It came from an official error by the Department for Work and Pensions, which runs the service, or by HMRC.
 - It favoured someone who misstated or withheld a fact.
 - HMRC has since amended the income figure.
 - The person named isn't the child's parent.
@@ -50,7 +50,7 @@ A decision can be corrected at any time if:
 3. Explain the delay with dates. Cover the whole time up to today.
 4. Send evidence for both the mistake and the delay.
 5. If your circumstances have also changed, report that separately today. A change usually counts only from the day you report it.
-6. If CMS refuses, get advice quickly on whether you can still [appeal](article:appeal).
+6. If the service refuses, get advice quickly on whether you can still [appeal](article:appeal).
 
 Payments stay due in the meantime.
 

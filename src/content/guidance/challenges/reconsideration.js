@@ -7,7 +7,7 @@ import {
 export const RECONSIDERATION_ARTICLE = {
   id: 'reconsideration',
   icon: 'refresh-circle',
-  title: 'Asking CMS to look at a decision again',
+  title: 'Asking the service to look at a decision again',
   summary: 'Mandatory reconsideration: the first step in any challenge.',
   audience: 'both',
   keywords: [
@@ -46,7 +46,7 @@ Use it when the decision was wrong at the time it was made, such as the wrong in
 5. Send copies of your evidence. Don't miss the deadline waiting for a document: say that it will follow.
 6. Ask for the result in writing. You need that notice to [appeal](article:appeal).
 
-Payments stay due while CMS looks again.
+Payments stay due while the service looks again.
 
 ## Where to send it
 

@@ -27,7 +27,7 @@ Arrears can come from missed payments, from a backdated decision, or from paymen
 
 A tribunal can look at a wrong calculation. It can't hear an appeal about the balance, or about whether you can afford it.
 
-> **Time limit:** Reply by the date on the arrears letter, before enforcement starts. To challenge a calculation, CMS must receive your request within ${RECONSIDERATION_PERIOD} of the date on the letter.
+> **Time limit:** Reply by the date on the arrears letter, before enforcement starts. To challenge a calculation, the service must receive your request within ${RECONSIDERATION_PERIOD} of the date on the letter.
 
 ## What to do if the figure is wrong
 
@@ -35,17 +35,17 @@ A tribunal can look at a wrong calculation. It can't hear an appeal about the ba
 2. Compare it with your bank statements, one month at a time.
 3. Send proof of each payment that is missing from the list.
 4. If the weekly amount is wrong, [ask for a mandatory reconsideration](article:reconsideration).
-5. If CMS won't correct the balance, [make a complaint](article:complaint).
+5. If the service won't correct the balance, [make a complaint](article:complaint).
 
 ## What to do if you can't afford it
 
-CMS aims to clear arrears within two years, and may ask for up to 40% of your net income. Plans can be negotiated.
+The service aims to clear arrears within two years, and may ask for up to 40% of your net income. Plans can be negotiated.
 
 1. Write a budget that shows your income and essential spending. A free debt adviser can help.
 2. Offer an amount that you can keep up, and ask for the plan in writing.
 3. Report it if [your income has dropped](article:income-drop).
 
-Keep up the regular maintenance meanwhile. If you stop, CMS can [take money from your wages or bank](article:deduction-orders) and add charges.
+Keep up the regular maintenance meanwhile. If you stop, the service can [take money from your wages or bank](article:deduction-orders) and add charges.
 
 ## What to keep
 

@@ -31,7 +31,7 @@ The Child Maintenance Service (CMS) can take maintenance and arrears from your w
 
 ## From your wages
 
-A deduction from earnings order (DEO) tells your employer to pay CMS. You must be left with at least 60% of your net pay, though your employer can take an extra £1 for its costs. CMS charges you ${RATES.earningsOrderFee} for the order.
+A deduction from earnings order (DEO) tells your employer to pay the service. You must be left with at least 60% of your net pay, though your employer can take an extra £1 for its costs. The service charges you ${RATES.earningsOrderFee} for the order.
 
 You can appeal to the magistrates' court, or the sheriff in Scotland. The only grounds are that the order is defective, that the money isn't earnings, or that there is good reason not to use this method.
 
@@ -42,9 +42,9 @@ A regular deduction order takes repeated amounts, up to 40% of your gross weekly
 ## What to do
 
 1. Read the order, note its date and get advice straight away.
-2. Ask CMS for a breakdown, and [check the arrears](article:arrears-dispute).
-3. Check each payslip against the order. Ask CMS when to stop any standing order, so that you don't pay twice.
-4. If money in the account belongs to someone else, tell CMS and send proof.
+2. Ask the service for a breakdown, and [check the arrears](article:arrears-dispute).
+3. Check each payslip against the order. Ask the service when to stop any standing order, so that you don't pay twice.
+4. If money in the account belongs to someone else, tell the service and send proof.
 5. If the weekly amount is wrong, [challenge it separately](article:reconsideration).
 6. While you pay from your wages, report a change of job within 7 days.
 

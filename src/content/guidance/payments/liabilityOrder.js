@@ -3,7 +3,7 @@ import { RATES } from '../../rateText.js';
 export const LIABILITY_ORDER_ARTICLE = {
   id: 'liability-order',
   icon: 'document-text',
-  title: 'CMS is applying for a liability order',
+  title: 'The service is applying for a liability order',
   summary: "What the court can and can't look at, and what may follow.",
   audience: 'payer',
   keywords: [
@@ -29,18 +29,18 @@ export const LIABILITY_ORDER_ARTICLE = {
   body: `
 A liability order is formal confirmation that you owe a sum of child maintenance. It lets the Child Maintenance Service (CMS) use stronger powers, and it adds a charge of ${RATES.liabilityOrderFee}.
 
-The magistrates' court, or the sheriff in Scotland, checks only that the money was due and hasn't been paid. It can't reopen the calculation. The government has said that it plans to let CMS make these orders without a court, so read your papers to see which process applies.
+The magistrates' court, or the sheriff in Scotland, checks only that the money was due and hasn't been paid. It can't reopen the calculation. The government has said that it plans to let the service make these orders without a court, so read your papers to see which process applies.
 
 > **Time limit:** Follow the reply date and hearing date on your papers. Get advice as soon as they arrive.
 
 ## What can follow
 
-CMS can use bailiffs, put a charge on your property or seek its sale. It can also ask a court to take away your driving licence or passport, or to send you to prison. None of this is automatic. A driving ban, for example, needs a finding that you wilfully refused to pay or were to blame for neglecting to, and lasts two years at most.
+The service can use bailiffs, put a charge on your property or seek its sale. It can also ask a court to take away your driving licence or passport, or to send you to prison. None of this is automatic. A driving ban, for example, needs a finding that you wilfully refused to pay or were to blame for neglecting to, and lasts two years at most.
 
 ## What to do
 
 1. Check the period and the total on the application.
-2. Ask CMS for a breakdown, and [compare it with your bank statements](article:arrears-dispute).
+2. Ask the service for a breakdown, and [compare it with your bank statements](article:arrears-dispute).
 3. Send proof of any payments that it has missed. Take copies to the hearing.
 4. If the calculation is wrong, challenge it separately, [even if you are late](article:late-reconsideration). Tell the court that you have done so.
 5. If the debt is right, offer a repayment plan in writing, with a budget.

@@ -3,8 +3,8 @@ import { COMPLAINTS_AND_APPEALS_URL } from '../sharedText.js';
 export const NO_ENFORCEMENT_ARTICLE = {
   id: 'no-enforcement',
   icon: 'megaphone',
-  title: "CMS isn't chasing what I'm owed",
-  summary: 'The powers CMS has, and how to press it to use them.',
+  title: "The service isn't chasing what I'm owed",
+  summary: 'The powers the service has, and how to press it to use them.',
   audience: 'receiver',
   keywords: [
     'enforcement',
@@ -24,11 +24,11 @@ export const NO_ENFORCEMENT_ARTICLE = {
   body: `
 The Child Maintenance Service (CMS) decides how to enforce unpaid maintenance. You can't make it use a particular power, but you can ask what it has tried and complain if it lets the case drift.
 
-## What CMS can do
+## What the service can do
 
 Without going to court, it can take money from wages, benefits or bank accounts. With a liability order from a court, it can go on to use bailiffs or put a charge on property. In the most serious cases, a parent can lose their driving licence or passport, or go to prison.
 
-CMS aims to clear arrears within two years. That is an aim, not a promise. It can't accept part of the debt as a final settlement without your written consent.
+The service aims to clear arrears within two years. That is an aim, not a promise. It can't accept part of the debt as a final settlement without your written consent.
 
 > **Time limit:** Complain as soon as action stalls. After a final response, you have 6 months to go to the Independent Case Examiner.
 
@@ -45,7 +45,7 @@ CMS aims to clear arrears within two years. That is an aim, not a promise. It ca
 
 - A log of each call: the date, the name and what was promised.
 - Your own record of amounts due and paid.
-- Letters and online messages from CMS.
+- Letters and online messages from the service.
 - Proof of any costs that the delay caused.
 `,
 };

@@ -29,23 +29,23 @@ The Child Maintenance Service (CMS) sets the amount in the same way for both met
 
 ## Direct Pay
 
-One parent pays the other, and there are no fees. CMS doesn't see the payments, so it acts only when the receiving parent [reports a missed one](article:missed-payment).
+One parent pays the other, and there are no fees. The service doesn't see the payments, so it acts only when the receiving parent [reports a missed one](article:missed-payment).
 
 ## Collect and Pay
 
-CMS collects the money, passes it on and follows up missed payments without being asked. The paying parent pays ${RATES.payerFee} on top. The receiving parent loses ${RATES.receiverFee} of what is collected.
+The service collects the money, passes it on and follows up missed payments without being asked. The paying parent pays ${RATES.payerFee} on top. The receiving parent loses ${RATES.receiverFee} of what is collected.
 
-A case moves to Collect and Pay if the paying parent agrees, or if CMS decides that they are unlikely to pay otherwise.
+A case moves to Collect and Pay if the paying parent agrees, or if the service decides that they are unlikely to pay otherwise.
 
-> **Time limit:** You can ask to switch at any time. If CMS writes to propose a switch, reply by the date in its letter.
+> **Time limit:** You can ask to switch at any time. If the service writes to propose a switch, reply by the date in its letter.
 
 ## What to do
 
 1. Use the calculator to see what each method means for you.
 2. On Direct Pay, use a standing order with a clear reference. Cash is hard to prove.
-3. To ask for Collect and Pay, send CMS a list of the late, short or missing payments.
+3. To ask for Collect and Pay, send the service a list of the late, short or missing payments.
 4. To ask for Direct Pay, or to stay on it, send proof that you have paid in full and on time.
-5. Keep to the current method until CMS confirms a change in writing.
+5. Keep to the current method until the service confirms a change in writing.
 
 ## Planned changes
 

@@ -4,7 +4,7 @@ export const ABROAD_ARTICLE = {
   id: 'abroad',
   icon: 'airplane',
   title: 'The other parent has moved abroad',
-  summary: "When CMS can still act, and the court route when it can't.",
+  summary: "When the service can still act, and the court route when it can't.",
   audience: 'receiver',
   keywords: [
     'overseas',
@@ -24,7 +24,7 @@ export const ABROAD_ARTICLE = {
   body: `
 The Child Maintenance Service (CMS) can normally act only when both parents and the child are habitually resident in the UK. That means their settled home is here. A holiday or a short spell away doesn't usually change it.
 
-CMS can still act when the paying parent works abroad:
+The service can still act when the paying parent works abroad:
 
 - For the Crown, such as in the civil service.
 - In the UK armed forces.
@@ -33,16 +33,16 @@ CMS can still act when the paying parent works abroad:
 
 Otherwise you need a court order. A process called Reciprocal Enforcement of Maintenance Orders (REMO) can help to make or enforce one in another country. Whether it is available depends on the country.
 
-> **Time limit:** Report the move now, as the change runs from the day they left. If CMS ends the case and you disagree, it must receive your challenge within ${RECONSIDERATION_PERIOD} of the date on the letter.
+> **Time limit:** Report the move now, as the change runs from the day they left. If the service ends the case and you disagree, it must receive your challenge within ${RECONSIDERATION_PERIOD} of the date on the letter.
 
 ## What to do
 
-1. Tell CMS when they left, where they went and who they work for, as far as you know.
+1. Tell the service when they left, where they went and who they work for, as far as you know.
 2. Say if you think the move is temporary, or that one of the exceptions applies.
-3. Ask for the decision in writing, with a statement of any arrears. Ask what CMS can do to collect them.
-4. If you think they still live in the UK, [ask CMS to look again](article:reconsideration).
+3. Ask for the decision in writing, with a statement of any arrears. Ask what the service can do to collect them.
+4. If you think they still live in the UK, [ask the service to look again](article:reconsideration).
 5. If the case has to close, get advice on a court order and REMO straight away, to keep the gap in payments short.
-6. If they come back to live in the UK, contact CMS about applying again.
+6. If they come back to live in the UK, contact the service about applying again.
 
 ## What to keep
 

@@ -28,7 +28,7 @@ Most of these guides describe the Child Maintenance Service (CMS) in England, Wa
 
 ## If you have a court order
 
-A consent order that covers child maintenance blocks an application to CMS for its first 12 months. If it was made before 3 March 2003, it blocks one for good. Get advice on what an application would mean for your order before you make one.
+A consent order that covers child maintenance blocks an application to the service for its first 12 months. If it was made before 3 March 2003, it blocks one for good. Get advice on what an application would mean for your order before you make one.
 
 If the paying parent's income is above ${RATES.incomeCap} a week, the receiving parent can ask a court for a top-up.
 
@@ -38,7 +38,7 @@ The service and the formula are the same. A registered minute of agreement block
 
 ## Northern Ireland
 
-Northern Ireland has its own law and its own CMS, with the same income bands and fees. Use the address and phone number on your latest letter. Appeals go to The Appeals Service, on its own form or by signed letter, and not on form SSCS2. [nidirect explains how](https://www.nidirect.gov.uk/articles/child-maintenance-appeals-and-complaints).
+Northern Ireland has its own law and its own service, with the same income bands and fees. Use the address and phone number on your latest letter. Appeals go to The Appeals Service, on its own form or by signed letter, and not on form SSCS2. [nidirect explains how](https://www.nidirect.gov.uk/articles/child-maintenance-appeals-and-complaints).
 
 > **Time limit:** In Northern Ireland, report changes within 7 days, and appeal within 1 month of the reconsideration notice. Your decision letter gives the time allowed for a reconsideration.
 
