@@ -50,6 +50,8 @@ export function useRecordForm({
     Object.entries(error.details?.fieldErrors ?? {}).forEach(([name, message], index) =>
       form.setError(name, { message }, { shouldFocus: index === 0 }),
     );
+    // A toast would cover the error above the save button.
+    toast.dismissToast();
     setSaveError(error);
   }
 

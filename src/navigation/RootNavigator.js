@@ -11,6 +11,7 @@ import { OverlayHost } from '../components/overlays/OverlayHost.js';
 import { PinnedCaseProvider } from '../context/CaseContext.js';
 import { useAppStore, useSetting } from '../context/ServiceContext.js';
 import { useTheme } from '../context/ThemeContext.js';
+import { useUndoDismissal } from '../hooks/useUndoDismissal.js';
 import { NotificationRouter } from './NotificationRouter.js';
 import { PlanGate } from './PlanGate.js';
 import { MAIN_ROUTES } from './routes/index.js';
@@ -19,8 +20,9 @@ import { TabNavigator } from './TabNavigator.js';
 
 const Stack = createNativeStackNavigator();
 
-function renderRoute({ name, getComponent, planFeature }) {
-  const renderLayout = ({ children }) => (
+function RouteLayout({ planFeature, children }) {
+  useUndoDismissal();
+  return (
     <ErrorBoundary>
       <PinnedCaseProvider>
         <PlanGate planFeature={planFeature} isScreen>
@@ -28,6 +30,12 @@ function renderRoute({ name, getComponent, planFeature }) {
         </PlanGate>
       </PinnedCaseProvider>
     </ErrorBoundary>
+  );
+}
+
+function renderRoute({ name, getComponent, planFeature }) {
+  const renderLayout = ({ children }) => (
+    <RouteLayout planFeature={planFeature}>{children}</RouteLayout>
   );
   return <Stack.Screen key={name} name={name} getComponent={getComponent} layout={renderLayout} />;
 }

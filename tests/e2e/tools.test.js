@@ -28,7 +28,7 @@ test('the calculator works with no plan and no network', async () => {
 test('a guide can be found and read with no plan and no network', async () => {
   const page = await openToolOffline('Guidance');
 
-  await fillField(page, 'Search the guides', 'DEO');
+  await fillField(page, 'Search guides', 'DEO');
   await pressButton(page, /^Money is being taken from my wages or bank/);
 
   await getControl(page, 'heading', 'From your wages').waitFor();

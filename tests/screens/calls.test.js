@@ -21,7 +21,7 @@ test('a saved call appears in the log', async () => {
 
   await pressButton('Add a call');
   await fillField('What was said', 'On hold for an hour.');
-  await pressButton('Save call');
+  await pressButton('Save');
 
   expect(await screen.findByText('On hold for an hour.')).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ test('a call without a summary shows the error under that field', async () => {
   await openCallLog();
 
   await pressButton('Add a call');
-  await pressButton('Save call');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert', { name: 'Write down what was said.' })).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ test("a call's follow-up appears on Home", async () => {
   await pressButton('Add call');
   await fillField('What was said', 'They will ring back.');
   await pressControl('switch', 'Follow-up needed');
-  await pressButton('Save call');
+  await pressButton('Save');
 
   expect(
     await screen.findByRole('button', { name: 'Follow up the call, Mon 18 Jan, 10:00' }),

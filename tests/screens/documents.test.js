@@ -89,7 +89,7 @@ describe('camera', () => {
     context.camera.willGrantPermission = false;
     await chooseSource('Take photos');
 
-    await pressButton('Open Settings');
+    await pressButton('Open phone settings');
 
     expect(context.linking.openedUrls).toEqual(['app-settings:']);
   });

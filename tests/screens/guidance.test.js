@@ -6,7 +6,7 @@ const COMPLAINT_TITLE = 'Making a complaint and taking it further';
 
 async function openComplaintArticle(options) {
   const context = await openTool('Guidance', options);
-  await fillField('Search the guides', 'ombudsman');
+  await fillField('Search guides', 'ombudsman');
   await pressButton(new RegExp(`^${COMPLAINT_TITLE}`));
   return context;
 }
@@ -20,11 +20,11 @@ test('with no plan, the guides are listed under their topics', async () => {
 
 test('a search with no results offers the whole list again', async () => {
   await openTool('Guidance');
-  await fillField('Search the guides', 'zebra');
+  await fillField('Search guides', 'zebra');
 
   await pressButton('Show all guides');
 
-  expect(screen.getByLabelText('Search the guides')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Search guides')).toHaveDisplayValue('');
 });
 
 test('Markdown headings have the heading role', async () => {

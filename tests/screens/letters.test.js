@@ -101,7 +101,7 @@ test('a letter marked as sent by mistake can be edited again', async () => {
   await pressButton('Save');
 
   await pressButton('Move back to drafts');
-  await pressButton('Make it a draft');
+  await pressButton('Move to drafts');
 
   expect(await screen.findByLabelText('Letter text')).toHaveDisplayValue(/No call-back/);
 });

@@ -236,8 +236,8 @@ test('a past pack can be deleted', async () => {
 
   await pressButton(/^Records pack/);
   await pressButton('More');
-  await pressButton('Delete this pack');
   await pressButton('Delete pack');
+  await pressButton('Delete');
 
   expect(await screen.findByText('Your evidence in one PDF')).toBeOnTheScreen();
 });

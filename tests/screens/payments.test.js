@@ -195,7 +195,7 @@ test('leaving a bank import returns to the schedule as it was typed', async () =
   await pressButton('Set up a schedule');
   await fillField('Amount due each time', '400');
   await pickDate('First payment due', '2026-11-01');
-  await pressControl('radio', /^Fill in from a bank file/);
+  await pressControl('radio', /^Fill in from a bank statement/);
 
   await pressButton('Continue');
   await pressButton('Back');

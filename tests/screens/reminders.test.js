@@ -2,7 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { setPlanState } from '../../dev/node/createNodeContext.js';
 import { toTimestamp } from '../../src/domain/dates.js';
 import { getCallLog } from '../../src/services/callService.js';
-import { addTestCall, addTestReminder, MS_PER_MINUTE } from '../support/reminderFixtures.js';
+import {
+  addTestCall,
+  addTestReminder,
+  listStoredReminders,
+  MS_PER_MINUTE,
+} from '../support/reminderFixtures.js';
 import {
   fillField,
   flushUpdates,
@@ -38,7 +43,7 @@ test('acceptance check 6: a reminder 1 minute ahead fires, and a tap opens it', 
   await fillField('Title', 'Ring the service');
   await pickDate('When: date', TEST_TODAY);
   await pickDate('When: time', '10:01');
-  await pressButton('Save reminder');
+  await pressButton('Save');
   expect(context.notifier.deliverDueItems()).toEqual([]);
 
   context.clock.advanceTime(MS_PER_MINUTE);
@@ -77,7 +82,7 @@ describe('a notification tap', () => {
 
     await tapNotification(reminderId);
     await pressButton('Back');
-    await pressButton('Save call');
+    await pressButton('Save');
 
     expect((await getCallLog(context, otherCase.id, '', 30)).calls).toMatchObject([
       { summary: 'Draft' },
@@ -169,12 +174,29 @@ test('a reminder linked to a call opens that call', async () => {
   await fillField('Title', 'Chase it');
   await pressButton('Link a record');
   await pressButton(/^Priya/);
-  await pressButton('Save reminder');
+  await pressButton('Save');
 
   await pressButton(/^Chase it/);
   await pressButton(/^Priya/);
 
   expect(await screen.findByLabelText('What was said')).toHaveDisplayValue('Promised a breakdown.');
+});
+
+test('a reminder returns to its linked call when that call is already open underneath', async () => {
+  await addTestCall(context, caseId, {
+    followUp: true,
+    followUpAt: toTimestamp('2027-01-20', '10:00'),
+  });
+  const [reminder] = await listStoredReminders(context, caseId);
+  await renderApp(context);
+  await openTabs('Records', 'Calls');
+  await pressButton(/^Priya/);
+  await fillField('What was said', 'Not saved yet.');
+  await tapNotification(reminder.id);
+
+  await pressButton(/^Priya/);
+
+  expect(await screen.findByLabelText('What was said')).toHaveDisplayValue('Not saved yet.');
 });
 
 test("the details switch puts the reminder's title in its notification", async () => {

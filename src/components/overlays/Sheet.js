@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUndoDismissal } from '../../hooks/useUndoDismissal.js';
 import { RADII, SPACING } from '../../styles/tokens.js';
 import { AppText } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
@@ -10,6 +11,7 @@ import { Portal } from './Portal.js';
 /** A bottom sheet, open while it is mounted. */
 export function Sheet({ title, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
+  useUndoDismissal();
   return (
     <Portal>
       <ModalFrame

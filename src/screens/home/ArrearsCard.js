@@ -4,7 +4,6 @@ import { Card } from '../../components/cards/Card.js';
 import { AppText } from '../../components/common/AppText.js';
 import { Badge } from '../../components/common/Badge.js';
 import { Icon } from '../../components/common/Icon.js';
-import { MessageBox } from '../../components/common/MessageBox.js';
 import { useCase } from '../../context/CaseContext.js';
 import { formatPence } from '../../domain/money.js';
 import { describeCredit } from '../../domain/payments/paymentLabels.js';
@@ -13,19 +12,15 @@ import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { openSection } from '../../navigation/openSection.js';
 import { getArrearsSummary } from '../../services/paymentService.js';
 import { SPACING } from '../../styles/tokens.js';
+import { LoadErrorBox } from './LoadErrorBox.js';
 
 export function ArrearsCard() {
   const navigation = useNavigation();
-  const { data: totals, error, retry } = useServiceQuery(getArrearsSummary, [useCase().id]);
-  if (error) {
-    return (
-      <MessageBox
-        tone="error"
-        message="Your arrears didn't load."
-        actions={[{ label: 'Try again', onPress: retry }]}
-      />
-    );
+  const query = useServiceQuery(getArrearsSummary, [useCase().id]);
+  if (query.error) {
+    return <LoadErrorBox title="Your arrears didn't load" query={query} />;
   }
+  const totals = query.data;
   const figure = totals ? formatPence(totals.arrearsPence) : '…';
   const creditText = totals && describeCredit(totals);
   const badgeLabel =

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { RowGroup } from '../../components/cards/Card.js';
 import { ListRow } from '../../components/cards/ListRow.js';
-import { MessageBox } from '../../components/common/MessageBox.js';
 import { SectionHeading } from '../../components/common/SectionHeading.js';
 import { DeadlineRow } from '../../components/reminders/DeadlineRow.js';
 import { ReminderRow } from '../../components/reminders/ReminderRow.js';
@@ -9,6 +8,7 @@ import { useCase } from '../../context/CaseContext.js';
 import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp.js';
 import { useServiceQuery } from '../../hooks/useServiceQuery.js';
 import { listComingUp } from '../../services/agendaService.js';
+import { LoadErrorBox } from './LoadErrorBox.js';
 
 function EntryList({ entries }) {
   const navigation = useNavigation();
@@ -45,11 +45,7 @@ export function ComingUp() {
     <>
       <SectionHeading>Coming up</SectionHeading>
       {query.error ? (
-        <MessageBox
-          tone="error"
-          message="Your reminders and deadlines didn't load."
-          actions={[{ label: 'Try again', onPress: query.retry }]}
-        />
+        <LoadErrorBox title="Your reminders and deadlines didn't load" query={query} />
       ) : (
         <EntryList entries={query.data} />
       )}

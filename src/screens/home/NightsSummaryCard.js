@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SummaryCard } from '../../components/cards/SummaryCard.js';
 import { AppText } from '../../components/common/AppText.js';
-import { MessageBox } from '../../components/common/MessageBox.js';
 import { Touchable } from '../../components/common/Touchable.js';
-import { getErrorMessage } from '../../content/errorMessages/index.js';
 import { useCase } from '../../context/CaseContext.js';
 import { useToday } from '../../context/ServiceContext.js';
 import {
@@ -19,6 +17,7 @@ import { openSection } from '../../navigation/openSection.js';
 import { getSharedCareSummary } from '../../services/nightService.js';
 import { SPACING } from '../../styles/tokens.js';
 import { BandMeter } from '../records/nights/BandMeter.js';
+import { LoadErrorBox } from './LoadErrorBox.js';
 
 function describeChild({ name, nightCount, band }) {
   return `${name}: ${formatCount(nightCount, 'night')}, ${getBandLabel(band).toLowerCase()}`;
@@ -66,14 +65,7 @@ export function NightsSummaryCard() {
   const query = useServiceQuery(getSharedCareSummary, [caseRecord.id]);
   const caption = `Nights with ${getPayerName(caseRecord)}, last 12 months`;
   if (query.error) {
-    return (
-      <MessageBox
-        tone="error"
-        title="Your nights didn't load"
-        message={getErrorMessage(query.error)}
-        actions={[{ label: 'Try again', onPress: query.retry }]}
-      />
-    );
+    return <LoadErrorBox title="Your nights didn't load" query={query} />;
   }
   if (query.isLoading) {
     return (

@@ -107,7 +107,7 @@ export const SCENES = [
       await pressControl(page, 'radio', 'Evidence');
       await pickDate(page, 'Date on the document', '2027-01-05');
       await fillField(page, 'Title', LONG_TITLE);
-      await fillField(page, 'Notes', 'Confirms the days that I collect them.');
+      await fillField(page, 'Note', 'Confirms the days that I collect them.');
       await pressButton(page, 'Save');
       await getButton(page, 'Edit document').waitFor();
       await waitForPdfPage(page);

@@ -27,7 +27,7 @@ export const SCENES = [
         .waitFor();
       await captureScreen('calls');
       await pressButton(page, /^Caseworker 4471/);
-      await getButton(page, 'Save call').waitFor();
+      await getButton(page, 'Save').waitFor();
       await captureScreen('call-editor');
       await pressButton(page, 'Back');
       await fillField(page, 'Search calls', 'zebra');
@@ -48,7 +48,7 @@ export const SCENES = [
       await getButton(page, 'Allow notifications').waitFor();
       await captureScreen('reminders');
       await pressButton(page, /^Chase the call-back/);
-      await getButton(page, 'Save reminder').waitFor();
+      await getButton(page, 'Save').waitFor();
       await captureScreen('reminder-editor');
       await pressButton(page, 'Back');
       await pressControl(page, 'radio', 'Done');
@@ -78,7 +78,7 @@ export const SCENES = [
       await getControl(page, 'heading', 'No calls yet').waitFor();
       await captureScreen('calls-empty');
       await pressButton(page, 'Add a call');
-      await pressButton(page, 'Save call');
+      await pressButton(page, 'Save');
       await captureScreen('call-editor-errors');
       await saveCall(page, {
         staffName: 'Alexandria Featherstonehaugh-Cholmondeley, senior caseworker 4471',

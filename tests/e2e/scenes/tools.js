@@ -34,11 +34,11 @@ export const SCENES = [
     async visitScreens(page, captureScreen) {
       await openTool(page, 'Guidance');
       await captureScreen('guidance');
-      await fillField(page, 'Search the guides', 'zebra');
+      await fillField(page, 'Search guides', 'zebra');
       await captureScreen('guidance-no-results');
-      await fillField(page, 'Search the guides', 'mandatory reconsideration');
+      await fillField(page, 'Search guides', 'mandatory reconsideration');
       await captureScreen('guidance-search');
-      await pressButton(page, /^Asking CMS to look at a decision again/);
+      await pressButton(page, /^Asking the service to look at a decision again/);
       await captureScreen('article');
       await scrollToHeading(page, 'What to do');
       await captureScreen('article-steps');

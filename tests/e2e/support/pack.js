@@ -20,7 +20,7 @@ export async function startPack(page, { purpose, statement = '' }) {
 }
 
 export function waitUntilPackReady(page) {
-  return getButton(page, 'Share the PDF').waitFor({ timeout: BUILD_TIMEOUT_MS });
+  return getButton(page, 'Share PDF').waitFor({ timeout: BUILD_TIMEOUT_MS });
 }
 
 /** Goes from the builder's second step to the shared `{ fileName, path }`. */

@@ -44,7 +44,7 @@ export async function previewThreeYearImport(page, captureScreen = async () => {
   await pressButton(page, 'Set up a schedule');
   await fillField(page, 'Amount due each time', '400');
   await pickDate(page, 'First payment due', '2024-02-01');
-  await pressControl(page, 'radio', /^Fill in from a bank file/);
+  await pressControl(page, 'radio', /^Fill in from a bank statement/);
   await captureScreen('payments-schedule');
   await pressButton(page, 'Continue');
   await captureScreen('payments-bank-file');

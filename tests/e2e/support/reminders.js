@@ -9,7 +9,7 @@ export async function saveCall(page, { staffName = '', summary, needsFollowUp = 
   if (needsFollowUp) {
     await pressControl(page, 'switch', 'Follow-up needed');
   }
-  await pressButton(page, 'Save call');
+  await pressButton(page, 'Save');
 }
 
 /** Fills in and saves the open reminder editor. */
@@ -17,7 +17,7 @@ export async function saveReminder(page, { title, day, time }) {
   await fillField(page, 'Title', title);
   await pickDate(page, 'When: date', day);
   await pickDate(page, 'When: time', time);
-  await pressButton(page, 'Save reminder');
+  await pressButton(page, 'Save');
 }
 
 /** Sets how the next system prompts end: `success`, `cancelled`, `lockout` or `failed`. */

@@ -38,8 +38,8 @@ export function AddFilesSheet({ title, onPicked, onClose }) {
           tone="warning"
           icon="camera"
           title="Tallykeep can't use the camera"
-          message="To photograph a letter, allow the camera in your phone's Settings. You can still choose photos or files."
-          actions={[{ label: 'Open Settings', onPress: openSettings.run }]}
+          message="To photograph a letter, allow the camera in your phone's settings. You can still choose photos or files."
+          actions={[{ label: 'Open phone settings', onPress: openSettings.run }]}
         />
       )}
       <RowGroup>

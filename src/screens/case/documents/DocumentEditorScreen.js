@@ -88,7 +88,7 @@ export function DocumentEditorScreen({ navigation, route }) {
   }
   return (
     <DocumentForm
-      title="New document"
+      title="Add a document"
       defaultValues={EMPTY_DOCUMENT}
       pickedFiles={pickedFiles}
       onSave={(values) => createDocument(context, caseId, values)}

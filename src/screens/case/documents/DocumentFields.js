@@ -83,7 +83,7 @@ export function DocumentFields({ form }) {
         form={form}
         name="note"
         component={TextField}
-        label="Notes"
+        label="Note"
         isOptional
         lineCount={3}
       />

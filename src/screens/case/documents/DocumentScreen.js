@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Card } from '../../../components/cards/Card.js';
 import { AppText } from '../../../components/common/AppText.js';
-import { Button } from '../../../components/common/Button.js';
+import { DeleteButton } from '../../../components/common/DeleteButton.js';
 import { IconButton } from '../../../components/common/IconButton.js';
 import { SectionHeading } from '../../../components/common/SectionHeading.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
@@ -16,44 +16,28 @@ import {
   describeFiles,
   DOCUMENT_KIND_LABELS,
 } from '../../../domain/documents/documentLabels.js';
-import { useAction } from '../../../hooks/useAction.js';
-import { useConfirm } from '../../../hooks/useConfirm.js';
+import { useDeletion } from '../../../hooks/useDeletion.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
-import { useToast } from '../../../hooks/useToast.js';
 import { deleteDocument, getDocument } from '../../../services/documentService.js';
 import { DeadlineSummary } from './DeadlineSummary.js';
 import { DocumentPages } from './DocumentPages.js';
 import { StageCard } from './StageCard.js';
 
-function DeleteButton({ document }) {
+function DeleteDocumentButton({ document }) {
   const context = useServiceContext();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const removeDocument = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: 'Delete this document?',
-      message: `Its ${describeFiles(document.files)} and any reminders for it will be deleted from Tallykeep. Packs you've already made keep their copy. This can't be undone.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const deletion = useDeletion({
+    title: 'Delete this document?',
+    message: `Its ${describeFiles(document.files)} and any reminders for it will be deleted from Tallykeep. Packs you've already made keep their copy. This can't be undone.`,
+    successMessage: 'Document deleted',
+    async onDelete() {
       // Leaving first keeps this screen from reloading a record that no longer exists.
       navigation.goBack();
       await deleteDocument(context, document.caseId, document.id);
-      toast.showSuccess('Document deleted');
-    }
+    },
   });
-  return (
-    <Button
-      label="Delete document"
-      icon="trash"
-      variant="plainDestructive"
-      isCompact
-      onPress={removeDocument.run}
-    />
-  );
+  return <DeleteButton label="Delete document" onPress={deletion.run} />;
 }
 
 function DocumentDetails({ document }) {
@@ -84,11 +68,11 @@ function DocumentDetails({ document }) {
       <DocumentPages files={files} />
       {document.note && (
         <Card>
-          <AppText variant="label">Notes</AppText>
+          <AppText variant="label">Note</AppText>
           <AppText selectable>{document.note}</AppText>
         </Card>
       )}
-      {canEdit && <DeleteButton document={document} />}
+      {canEdit && <DeleteDocumentButton document={document} />}
     </Screen>
   );
 }

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconButton } from '../../../components/common/IconButton.js';
+import { DeleteButton } from '../../../components/common/DeleteButton.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { getChallengedDecision } from '../../../domain/letters/letterDecision.js';
-import { useAction } from '../../../hooks/useAction.js';
-import { useConfirm } from '../../../hooks/useConfirm.js';
+import { useDeletion } from '../../../hooks/useDeletion.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
-import { useToast } from '../../../hooks/useToast.js';
 import { deleteLetter } from '../../../services/letterService.js';
 
 function getDeletionMessage({ status, fields }) {
@@ -21,24 +19,15 @@ function getDeletionMessage({ status, fields }) {
 export function DeleteLetterButton({ letter }) {
   const context = useServiceContext();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
   const { canEdit } = usePlanAccess();
-  const deletion = useAction(async () => {
-    if (
-      await confirm({
-        title: 'Delete this letter?',
-        message: getDeletionMessage(letter),
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      })
-    ) {
+  const deletion = useDeletion({
+    title: 'Delete this letter?',
+    message: getDeletionMessage(letter),
+    successMessage: 'Letter deleted',
+    async onDelete() {
       await deleteLetter(context, letter.caseId, letter.id);
-      toast.showSuccess('Letter deleted');
       navigation.goBack();
-    }
+    },
   });
-  return canEdit ? (
-    <IconButton icon="trash-outline" tone="error" label="Delete letter" onPress={deletion.run} />
-  ) : null;
+  return canEdit ? <DeleteButton label="Delete letter" onPress={deletion.run} /> : null;
 }

@@ -76,7 +76,6 @@ export function LetterDetailsStep({ letter, openStep }) {
       form={{ ...form, saveError: form.saveError ?? autosave.error }}
       saveLabel="Read the letter"
       isReadOnly={!canEdit}
-      headerAction={<DeleteLetterButton letter={letter} />}
     >
       <StepHeader stepNumber={1} stepCount={2} title={title} />
       {notice && <MessageBox message={notice} />}
@@ -103,6 +102,7 @@ export function LetterDetailsStep({ letter, openStep }) {
         lineCount={4}
         hint="If your latest letter gives a different address, use that one. Northern Ireland has its own service and address."
       />
+      <DeleteLetterButton letter={letter} />
       {letterToMark && (
         <MarkSentSheet
           letter={letterToMark}

@@ -34,7 +34,6 @@ export function LetterReader({ letter, openStep }) {
   return (
     <Screen
       title={isSent ? 'Sent letter' : 'Draft letter'}
-      headerAction={<DeleteLetterButton letter={letter} />}
       footer={canEdit ? footer : <ReadOnlyBanner />}
     >
       {isSent && <SentNotice letter={letter} onUnsent={() => openStep('text')} />}
@@ -47,6 +46,7 @@ export function LetterReader({ letter, openStep }) {
         {reference ? <AppText variant="caption">{`Reference: ${reference}`}</AppText> : null}
         <AppText selectable>{letter.body}</AppText>
       </Card>
+      <DeleteLetterButton letter={letter} />
     </Screen>
   );
 }

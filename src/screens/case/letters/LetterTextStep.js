@@ -79,11 +79,7 @@ export function LetterTextStep({ letter, isOutdated, openStep }) {
   );
 
   return (
-    <Screen
-      title="Draft letter"
-      headerAction={<DeleteLetterButton letter={letter} />}
-      footer={canEdit ? footer : <ReadOnlyBanner />}
-    >
+    <Screen title="Draft letter" footer={canEdit ? footer : <ReadOnlyBanner />}>
       <StepHeader stepNumber={2} stepCount={2} title={getLetterTitle(letter.templateKey)} />
       <LetterDeadlineNotice fields={letter.fields} />
       {isOutdated && (
@@ -128,6 +124,7 @@ export function LetterTextStep({ letter, isOutdated, openStep }) {
           onPress={() => afterSave.run(() => refreshBody({ replacesBody: true }))}
         />
       )}
+      <DeleteLetterButton letter={letter} />
       {isMarkingSent && (
         <MarkSentSheet
           letter={letter}

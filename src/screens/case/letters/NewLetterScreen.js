@@ -12,6 +12,8 @@ import { formatDay } from '../../../domain/dates.js';
 import { getDeadlineBadge } from '../../../domain/documents/documentLabels.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
+import { getRecordRoute } from '../../../navigation/getRecordRoute.js';
+import { replaceWithRoute } from '../../../navigation/replaceWithRoute.js';
 import { startLetter } from '../../../services/letterDraftService.js';
 import { listChallengeableDecisions } from '../../../services/letterFactsService.js';
 
@@ -36,17 +38,6 @@ function DecisionSheet({ decisions, onChoose, onClose }) {
   );
 }
 
-// A draft leads here through its guidance link, and two editors would overwrite each other's text.
-function openEditor(navigation, { letterId, isNew }) {
-  const { routes } = navigation.getState();
-  const editorIndex = routes.findIndex(({ params }) => params?.letterId === letterId);
-  if (editorIndex === -1) {
-    navigation.replace('LetterEditor', { letterId, isNew });
-  } else {
-    navigation.pop(routes.length - 1 - editorIndex);
-  }
-}
-
 /** With a `templateKey` param it goes straight on to that template's draft. */
 export function NewLetterScreen({ navigation, route }) {
   const context = useServiceContext();
@@ -62,7 +53,7 @@ export function NewLetterScreen({ navigation, route }) {
     if (candidates.length === 0) {
       const letterId = await startLetter(context, caseId, { templateKey, documentId });
       // A decision may already have had its draft.
-      openEditor(navigation, { letterId, isNew: !documentId });
+      replaceWithRoute(navigation, getRecordRoute('letter', letterId), { isNew: !documentId });
     }
   });
 

@@ -18,13 +18,13 @@ export function SentNotice({ letter, onUnsent }) {
     : '';
   const markUnsent = useAction(async () => {
     const isConfirmed = await confirm({
-      title: 'Make it a draft again?',
+      title: 'Move it back to drafts?',
       message: `Do this if it hasn't gone yet, or the date is wrong. The date sent and the reminder to chase it are removed.${deadlineText}`,
-      confirmLabel: 'Make it a draft',
+      confirmLabel: 'Move to drafts',
     });
     if (isConfirmed) {
       await markLetterUnsent(context, letter.caseId, letter.id);
-      toast.showSuccess('Moved to drafts');
+      toast.showSuccess('Moved back to drafts');
       await onUnsent();
     }
   });

@@ -75,7 +75,7 @@ function describeDisclosure(includesContactDetails, { documentCount, isTextCheck
   return [
     'Tallykeep adds no address, phone or email.',
     !isTextChecked &&
-      "They aren't in your profile, so check your statement and notes for them yourself.",
+      "They aren't saved under Your details, so check your statement and notes for them yourself.",
     documentCount > 0 &&
       'Attached documents may show them, even under a drawn-on box. Check each one.',
   ]

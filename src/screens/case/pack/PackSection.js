@@ -22,7 +22,7 @@ import { describePackFile } from './packLabels.js';
 const DISCARD_DRAFT_QUESTION = {
   title: 'Discard this unfinished pack?',
   message: 'Its statement and choices will be deleted. Your records stay as they are.',
-  confirmLabel: 'Discard pack',
+  confirmLabel: 'Discard',
   isDestructive: true,
 };
 

@@ -12,22 +12,14 @@ import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
+import { useDeletion } from '../../../hooks/useDeletion.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
-import { useToast } from '../../../hooks/useToast.js';
 import { openSection } from '../../../navigation/openSection.js';
 import { getPackDraft } from '../../../services/packDraftService.js';
 import { copyPackToDraft, deletePack, getPack } from '../../../services/packService.js';
 import { describePackFile } from './packLabels.js';
 import { SharePackButton } from './SharePackButton.js';
-
-const DELETE_QUESTION = {
-  title: 'Delete this pack?',
-  message:
-    'The PDF and its statement will be deleted from this phone. Your records and documents stay.',
-  confirmLabel: 'Delete pack',
-  isDestructive: true,
-};
 
 const REPLACE_DRAFT_QUESTION = {
   title: 'Replace your unfinished pack?',
@@ -40,7 +32,6 @@ function PackActionsSheet({ pack, onClose }) {
   const context = useServiceContext();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const toast = useToast();
   const { requireEditAccess } = usePlanAccess();
 
   const copy = useAction(async () => {
@@ -51,12 +42,15 @@ function PackActionsSheet({ pack, onClose }) {
       navigation.navigate('PackBuilder');
     }
   });
-  const remove = useAction(async () => {
-    if (await confirm(DELETE_QUESTION)) {
+  const deletion = useDeletion({
+    title: 'Delete this pack?',
+    message:
+      "The PDF and its statement will be deleted from this phone. Your records and documents stay. This can't be undone.",
+    successMessage: 'Pack deleted',
+    async onDelete() {
       await deletePack(context, pack.caseId, pack.id);
-      toast.showSuccess('Pack deleted');
       openSection(navigation, 'pack');
-    }
+    },
   });
 
   return (
@@ -71,8 +65,8 @@ function PackActionsSheet({ pack, onClose }) {
         <ListRow
           icon="trash"
           tone="error"
-          title="Delete this pack"
-          onPress={requireEditAccess('pack', remove.run)}
+          title="Delete pack"
+          onPress={requireEditAccess('pack', deletion.run)}
         />
       </RowGroup>
     </Sheet>

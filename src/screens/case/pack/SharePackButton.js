@@ -25,7 +25,7 @@ export function SharePackButton({ packId, sharesOnMount = false }) {
 
   return (
     <Button
-      label="Share the PDF"
+      label="Share PDF"
       icon="share-outline"
       isBusy={share.isRunning}
       onPress={requireEditAccess('pack', share.run)}

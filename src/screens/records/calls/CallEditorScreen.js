@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { RowGroup } from '../../../components/cards/Card.js';
-import { Button } from '../../../components/common/Button.js';
+import { DeleteButton } from '../../../components/common/DeleteButton.js';
 import { DateTimeField } from '../../../components/forms/DateField.js';
 import { FormField } from '../../../components/forms/FormField.js';
 import { FormScreen } from '../../../components/forms/FormScreen.js';
@@ -9,20 +9,11 @@ import { TextField } from '../../../components/forms/TextField.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { useAction } from '../../../hooks/useAction.js';
-import { useConfirm } from '../../../hooks/useConfirm.js';
+import { useDeletion } from '../../../hooks/useDeletion.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
-import { useToast } from '../../../hooks/useToast.js';
 import { createCall, deleteCall, getCallInput, updateCall } from '../../../services/callService.js';
-
-const DELETE_QUESTION = {
-  title: 'Delete this call?',
-  message: "Your notes and any reminders linked to it will be deleted. This can't be undone.",
-  confirmLabel: 'Delete',
-  isDestructive: true,
-};
 
 function FollowUpFields({ form }) {
   const needsFollowUp = useWatch({ control: form.control, name: 'followUp' });
@@ -48,8 +39,6 @@ function FollowUpFields({ form }) {
 function CallForm({ title, callId, initialValues }) {
   const context = useServiceContext();
   const caseId = useCase().id;
-  const confirm = useConfirm();
-  const toast = useToast();
   const { canEdit } = usePlanAccess();
   const form = useRecordForm({
     defaultValues: initialValues,
@@ -57,16 +46,18 @@ function CallForm({ title, callId, initialValues }) {
     onSave: (values) =>
       callId ? updateCall(context, caseId, callId, values) : createCall(context, caseId, values),
   });
-  const deletion = useAction(async () => {
-    if (await confirm(DELETE_QUESTION)) {
+  const deletion = useDeletion({
+    title: 'Delete this call?',
+    message: "Your notes and any reminders linked to it will be deleted. This can't be undone.",
+    successMessage: 'Call deleted',
+    async onDelete() {
       await deleteCall(context, caseId, callId);
-      toast.showSuccess('Call deleted');
       form.closeScreen();
-    }
+    },
   });
 
   return (
-    <FormScreen title={title} form={form} saveLabel="Save call" isReadOnly={!canEdit}>
+    <FormScreen title={title} form={form} isReadOnly={!canEdit}>
       <FormField form={form} name="at" component={DateTimeField} label="When" />
       <FormField
         form={form}
@@ -92,15 +83,7 @@ function CallForm({ title, callId, initialValues }) {
         lineCount={4}
       />
       <FollowUpFields form={form} />
-      {callId && canEdit && (
-        <Button
-          label="Delete call"
-          icon="trash-outline"
-          variant="plainDestructive"
-          isCompact
-          onPress={deletion.run}
-        />
-      )}
+      {callId && canEdit && <DeleteButton label="Delete call" onPress={deletion.run} />}
     </FormScreen>
   );
 }

@@ -57,7 +57,9 @@ export function CallsSection() {
               icon="search"
               title="No calls match"
               message="Try a name, a department or one word from your notes."
-            />
+            >
+              <Button label="Show all calls" variant="tinted" onPress={() => setSearchText('')} />
+            </EmptyState>
           }
           onEndReached={query.loadMore}
         />

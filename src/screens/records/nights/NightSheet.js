@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { RowGroup } from '../../../components/cards/Card.js';
 import { ListRow } from '../../../components/cards/ListRow.js';
 import { AppText } from '../../../components/common/AppText.js';
@@ -23,7 +23,6 @@ import { useConfirm } from '../../../hooks/useConfirm.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
 import { DISCARD_QUESTION } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
-import { useToast } from '../../../hooks/useToast.js';
 import { useUndoToast } from '../../../hooks/useUndoToast.js';
 import { undoNightChange } from '../../../services/nightChanges.js';
 import { saveNightDetails } from '../../../services/nightLogService.js';
@@ -60,6 +59,28 @@ function NightSummary({ nights, note }) {
       <ListRow icon="moon" title={description} />
       {note !== '' && <ListRow icon="create" title="Note" subtitle={note} />}
     </RowGroup>
+  );
+}
+
+// The text is held inside the sheet: a portal updates one render late, which moves the cursor.
+function NoteField({ initialNote, error, onChange }) {
+  const [note, setNote] = useState(initialNote);
+
+  function changeNote(text) {
+    setNote(text);
+    onChange(text);
+  }
+
+  return (
+    <TextField
+      label="Note"
+      isOptional
+      lineCount={3}
+      hint="The note stays with this date, even if the night is removed."
+      error={error}
+      value={note}
+      onChange={changeNote}
+    />
   );
 }
 
@@ -128,13 +149,9 @@ function NightForm({ title, range, records, onSaved, onClose }) {
         unchangedLabel={getUnchangedLabel(isSingleNight, initialValues)}
       />
       {isSingleNight ? (
-        <TextField
-          label="Note"
-          isOptional
-          lineCount={3}
-          hint="The note stays with this date, even if the night is removed."
+        <NoteField
+          initialNote={values.note}
           error={noteError}
-          value={values.note}
           onChange={(note) => updateValues({ note })}
         />
       ) : (
@@ -152,9 +169,6 @@ export function NightSheet({ range, onClose, onSaved = onClose }) {
   const query = useServiceQuery(listNights, [caseId, range.fromDay, range.fromDay], {
     reloadOnChange: false,
   });
-  const toast = useToast();
-  // An earlier Undo would cover the Close button, and would change the rows under the form.
-  useEffect(() => toast.dismissToast(), [toast]);
   if (query.isLoading) {
     return null;
   }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button } from '../../../components/common/Button.js';
+import { DeleteButton } from '../../../components/common/DeleteButton.js';
 import { DateField } from '../../../components/forms/DateField.js';
 import { FormField } from '../../../components/forms/FormField.js';
 import { FormScreen } from '../../../components/forms/FormScreen.js';
@@ -47,7 +47,7 @@ function getTitle({ id, kind }) {
   if (kind === 'openingBalance') {
     return 'Opening balance';
   }
-  return id ? 'Payment' : 'Add payment';
+  return id ? 'Payment' : 'Add a payment';
 }
 
 function AmountDueFields({ form, kind }) {
@@ -126,14 +126,7 @@ function PaymentForm({ initialDraft }) {
         isOptional
         lineCount={2}
       />
-      {payment.id && canEdit && (
-        <Button
-          label="Delete payment"
-          icon="trash-outline"
-          variant="plainDestructive"
-          onPress={deletion.run}
-        />
-      )}
+      {payment.id && canEdit && <DeleteButton label="Delete payment" onPress={deletion.run} />}
     </FormScreen>
   );
 }

@@ -17,6 +17,7 @@ import {
   getPaymentTitle,
 } from '../../../domain/payments/paymentLabels.js';
 import { usePlanAccess } from '../../../hooks/usePlanAccess.js';
+import { useToast } from '../../../hooks/useToast.js';
 import { SPACING } from '../../../styles/tokens.js';
 import { ArrearsSummary } from './ArrearsSummary.js';
 import { PaymentNotices } from './PaymentNotices.js';
@@ -73,10 +74,17 @@ export function PaymentList({ overview, createOpener, onFilterChange, onEndReach
   const navigation = useNavigation();
   const { role } = useCase();
   const { canEdit } = usePlanAccess();
+  const toast = useToast();
   // Null while rows open the editor instead of being ticked.
   const [selectedIds, setSelectedIds] = useState(null);
   const isSelecting = canEdit && selectedIds !== null;
   const { payments, filter } = overview;
+
+  function startSelection(paymentIds) {
+    // A toast would cover the selection bar.
+    toast.dismissToast();
+    setSelectedIds(paymentIds);
+  }
 
   function togglePayment(paymentId) {
     setSelectedIds((ids) =>
@@ -96,7 +104,7 @@ export function PaymentList({ overview, createOpener, onFilterChange, onEndReach
       <ListRow
         {...getRowProps(payment, role)}
         onPress={() => navigation.navigate('PaymentEditor', { paymentId: payment.id })}
-        onLongPress={canEdit ? () => setSelectedIds([payment.id]) : undefined}
+        onLongPress={canEdit ? () => startSelection([payment.id]) : undefined}
       />
     );
   }
@@ -120,7 +128,7 @@ export function PaymentList({ overview, createOpener, onFilterChange, onEndReach
             label={isSelecting ? 'Cancel' : 'Select'}
             variant="plain"
             isCompact
-            onPress={() => setSelectedIds(isSelecting ? null : [])}
+            onPress={() => (isSelecting ? setSelectedIds(null) : startSelection([]))}
           />
         )}
       </View>

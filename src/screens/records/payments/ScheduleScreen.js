@@ -32,8 +32,8 @@ const FREQUENCY_OPTIONS = Object.entries(FREQUENCIES).map(([value, { label }]) =
 
 const BANK_OPTION = {
   value: 'bank',
-  label: 'Fill in from a bank file',
-  description: 'Next, you choose a CSV statement',
+  label: 'Fill in from a bank statement',
+  description: 'Next, you choose its CSV file',
 };
 
 function ScheduleFields({ form }) {

@@ -1,9 +1,7 @@
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
 import { formatCount } from '../../../domain/text.js';
-import { useAction } from '../../../hooks/useAction.js';
-import { useConfirm } from '../../../hooks/useConfirm.js';
-import { useToast } from '../../../hooks/useToast.js';
+import { useDeletion } from '../../../hooks/useDeletion.js';
 import { deletePayments } from '../../../services/paymentEditService.js';
 
 const LUMP_SUM_MESSAGE =
@@ -13,25 +11,17 @@ const LUMP_SUM_MESSAGE =
 export function useDeletePayments(payments, onDeleted) {
   const context = useServiceContext();
   const caseId = useCase().id;
-  const confirm = useConfirm();
-  const toast = useToast();
-  return useAction(async () => {
-    const subject = formatCount(payments.length, 'payment');
-    const hasLumpSum = payments.some(({ receipts }) => receipts.some((part) => part.transferId));
-    const isConfirmed = await confirm({
-      title: payments.length === 1 ? 'Delete this payment?' : `Delete ${subject}?`,
-      message: `The amount due and the money recorded against it will be deleted.${hasLumpSum ? LUMP_SUM_MESSAGE : ''}`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deletePayments(
-        context,
-        caseId,
-        payments.map(({ id }) => id),
-      );
-      toast.showSuccess(`${subject} deleted`);
+  const isSingle = payments.length === 1;
+  const subject = formatCount(payments.length, 'payment');
+  const hasLumpSum = payments.some(({ receipts }) => receipts.some((part) => part.transferId));
+  return useDeletion({
+    title: isSingle ? 'Delete this payment?' : `Delete ${subject}?`,
+    message: `The amount due and the money recorded against it will be deleted.${hasLumpSum ? LUMP_SUM_MESSAGE : ''} This can't be undone.`,
+    successMessage: isSingle ? 'Payment deleted' : `${subject} deleted`,
+    async onDelete() {
+      const paymentIds = payments.map(({ id }) => id);
+      await deletePayments(context, caseId, paymentIds);
       onDeleted();
-    }
+    },
   });
 }

@@ -7,13 +7,14 @@ import { IconButton } from '../../../components/common/IconButton.js';
 import { FieldFrame } from '../../../components/forms/FieldFrame.js';
 import { LINKED_TYPE_ICONS } from '../../../domain/reminders/reminderLabels.js';
 import { getRecordRoute } from '../../../navigation/getRecordRoute.js';
+import { replaceWithRoute } from '../../../navigation/replaceWithRoute.js';
 import { LinkPickerSheet } from './LinkPickerSheet.js';
 
 function LinkedRecordRow({ link, isSaved, onRemove }) {
   const navigation = useNavigation();
-  const { name, params } = getRecordRoute(link.linkedType, link.linkedId);
+  const route = getRecordRoute(link.linkedType, link.linkedId);
   // The record replaces this editor, whose values would be stale after an edit to the record.
-  const openRecord = () => navigation.replace(name, params);
+  const openRecord = () => replaceWithRoute(navigation, route);
   return (
     <RowGroup>
       <ListRow

@@ -1,5 +1,5 @@
 import { RowGroup } from '../../../components/cards/Card.js';
-import { Button } from '../../../components/common/Button.js';
+import { DeleteButton } from '../../../components/common/DeleteButton.js';
 import { DateTimeField } from '../../../components/forms/DateField.js';
 import { FormField } from '../../../components/forms/FormField.js';
 import { FormScreen } from '../../../components/forms/FormScreen.js';
@@ -8,11 +8,9 @@ import { TextField } from '../../../components/forms/TextField.js';
 import { QueryScreen } from '../../../components/layout/QueryScreen.js';
 import { useCase } from '../../../context/CaseContext.js';
 import { useServiceContext } from '../../../context/ServiceContext.js';
-import { useAction } from '../../../hooks/useAction.js';
-import { useConfirm } from '../../../hooks/useConfirm.js';
+import { useDeletion } from '../../../hooks/useDeletion.js';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { useServiceQuery } from '../../../hooks/useServiceQuery.js';
-import { useToast } from '../../../hooks/useToast.js';
 import {
   createReminder,
   deleteReminder,
@@ -22,22 +20,9 @@ import {
 import { AlertField } from './AlertField.js';
 import { LinkField } from './LinkField.js';
 
-function getDeleteQuestion(isFollowUp) {
-  return {
-    title: 'Delete this reminder?',
-    message: isFollowUp
-      ? 'The call will be kept, but no longer marked for follow-up.'
-      : "You won't be alerted about it. This can't be undone.",
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  };
-}
-
 function ReminderForm({ title, reminderId, input }) {
   const context = useServiceContext();
   const caseId = useCase().id;
-  const confirm = useConfirm();
-  const toast = useToast();
   const { values: storedValues, isManual, isFollowUp } = input;
   const form = useRecordForm({
     defaultValues: storedValues,
@@ -47,16 +32,20 @@ function ReminderForm({ title, reminderId, input }) {
         ? updateReminder(context, caseId, reminderId, values)
         : createReminder(context, caseId, values),
   });
-  const deletion = useAction(async () => {
-    if (await confirm(getDeleteQuestion(isFollowUp))) {
+  const deletion = useDeletion({
+    title: 'Delete this reminder?',
+    message: isFollowUp
+      ? 'The call will be kept, but no longer marked for follow-up.'
+      : "You won't be alerted about it. This can't be undone.",
+    successMessage: 'Reminder deleted',
+    async onDelete() {
       await deleteReminder(context, caseId, reminderId);
-      toast.showSuccess('Reminder deleted');
       form.closeScreen();
-    }
+    },
   });
 
   return (
-    <FormScreen title={title} form={form} saveLabel="Save reminder">
+    <FormScreen title={title} form={form}>
       <FormField
         form={form}
         name="title"
@@ -86,15 +75,7 @@ function ReminderForm({ title, reminderId, input }) {
           isRemovable={isManual}
         />
       )}
-      {reminderId && (
-        <Button
-          label="Delete reminder"
-          icon="trash-outline"
-          variant="plainDestructive"
-          isCompact
-          onPress={deletion.run}
-        />
-      )}
+      {reminderId && <DeleteButton label="Delete reminder" onPress={deletion.run} />}
     </FormScreen>
   );
 }

@@ -22,7 +22,7 @@ const REPLACEMENT_STAGE = {
 const REPLACE_QUESTION = {
   title: 'Replace everything on this phone?',
   message:
-    "Every case, record and document here now, and your profile, will be replaced by the backup. This can't be undone.",
+    "Every case, record and document here now, and your details, will be replaced by the backup. This can't be undone.",
   confirmLabel: 'Replace everything',
   isDestructive: true,
 };

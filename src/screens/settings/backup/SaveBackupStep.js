@@ -50,15 +50,15 @@ export function SaveBackupStep({ title, backup }) {
     [backup, context],
   );
 
-  function finishBackup(message) {
+  function finishBackup() {
     isFinishedRef.current = true;
-    toast.showSuccess(message);
+    toast.showSuccess('Backup saved');
     navigation.goBack();
   }
 
   const saveAction = useAction(async () => {
     if (await saveBackupToDirectory(context, backup)) {
-      finishBackup('Backup saved');
+      finishBackup();
     }
   });
 
@@ -67,7 +67,7 @@ export function SaveBackupStep({ title, backup }) {
     await shareBackup(context, backup);
     if (await confirm(ARRIVAL_QUESTION)) {
       await markBackupSaved(context, backup);
-      finishBackup('Backup done');
+      finishBackup();
     }
   });
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { RowGroup } from '../../../components/cards/Card.js';
 import { ListRow } from '../../../components/cards/ListRow.js';
 import { Sheet } from '../../../components/overlays/Sheet.js';
-import { useServiceContext } from '../../../context/ServiceContext.js';
+import { useAppStore, useServiceContext } from '../../../context/ServiceContext.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { archiveCase, reopenCase, switchCase } from '../../../services/caseService.js';
@@ -12,6 +12,9 @@ export function CaseActionsSheet({ caseRecord, isActive, onClose }) {
   const navigation = useNavigation();
   const toast = useToast();
   const { id: caseId, nickname, archived } = caseRecord;
+  const hasOtherOpenCase = useAppStore(({ cases }) =>
+    cases.some((other) => other.id !== caseId && !other.archived),
+  );
 
   const changeCase = useAction(async (applyChange, successMessage) => {
     await applyChange(context, caseId);
@@ -41,14 +44,15 @@ export function CaseActionsSheet({ caseRecord, isActive, onClose }) {
           subtitle="Name, children and reference"
           onPress={() => openScreen('CaseEditor')}
         />
-        {archived ? (
+        {archived && (
           <ListRow
             icon="folder-open"
             title="Reopen"
             subtitle="Show it again, and restart its alerts"
             onPress={() => changeCase.run(reopenCase, 'Case reopened')}
           />
-        ) : (
+        )}
+        {!archived && hasOtherOpenCase && (
           <ListRow
             icon="archive"
             title="Archive"

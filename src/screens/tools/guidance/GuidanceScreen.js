@@ -45,7 +45,7 @@ export function GuidanceScreen({ navigation }) {
         renderItem={(article) => <ArticleRow article={article} />}
         header={
           <>
-            <SearchField label="Search the guides" value={query} onChange={setQuery} />
+            <SearchField label="Search guides" value={query} onChange={setQuery} />
             <SegmentedControl
               label="Guides for"
               options={ROLE_OPTIONS}
@@ -65,10 +65,10 @@ export function GuidanceScreen({ navigation }) {
         emptyState={
           <EmptyState
             icon="search"
-            title="No guides found"
+            title="No guides match"
             message="Try a different word, such as arrears, nights or appeal."
           >
-            <Button label="Show all guides" onPress={clearFilters} />
+            <Button label="Show all guides" variant="tinted" onPress={clearFilters} />
             <Button
               label="Find someone to ask"
               variant="plain"

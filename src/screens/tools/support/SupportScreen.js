@@ -73,7 +73,11 @@ export function SupportScreen({ route }) {
             title={`Nothing listed for ${nation}`}
             message="Use the phone number or address on your latest letter."
           >
-            <Button label="Show all kinds of help" onPress={() => setCategory('all')} />
+            <Button
+              label="Show all kinds of help"
+              variant="tinted"
+              onPress={() => setCategory('all')}
+            />
           </EmptyState>
         }
         footer={
