@@ -60,6 +60,14 @@ test('with no plan, the letter link opens the paywall', async () => {
   expect(await screen.findByRole('button', { name: /free trial/ })).toBeOnTheScreen();
 });
 
+test('after the plan has ended, the letter link offers to renew it', async () => {
+  await openComplaintArticle({ planState: 'expired' });
+
+  await pressButton(/^Start a letter, Complaint/);
+
+  expect(await screen.findByRole('heading', { name: 'Renew your plan' })).toBeOnTheScreen();
+});
+
 test('with a plan, the letter link starts a draft of that template', async () => {
   await openComplaintArticle({ planState: 'active' });
 

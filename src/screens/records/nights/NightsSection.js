@@ -12,7 +12,7 @@ import { useToast } from '../../../hooks/useToast.js';
 import { useUndoToast } from '../../../hooks/useUndoToast.js';
 import { undoNightChange } from '../../../services/nightChanges.js';
 import { toggleNight } from '../../../services/nightLogService.js';
-import { getNightsOverview } from '../../../services/nightService.js';
+import { getNightsOverview, listNights } from '../../../services/nightService.js';
 import { MonthCalendar } from './MonthCalendar.js';
 import { NightActions } from './NightActions.js';
 import { NightSheet } from './NightSheet.js';
@@ -50,6 +50,12 @@ export function NightsSection() {
   // Not a useAction, which would drop a quick tap on a second day.
   async function toggleDay(date) {
     try {
+      // The month on screen may not have reloaded since a note was saved.
+      const { notes } = await listNights(context, caseRecord.id, date, date);
+      if (notes.length > 0) {
+        editNight(date);
+        return;
+      }
       const change = await toggleNight(context, caseRecord.id, date);
       if (change.action === 'edit') {
         editNight(date);
@@ -62,10 +68,9 @@ export function NightsSection() {
   }
 
   function handlePressDay(date) {
-    const hasNote = query.data.month.days.some((day) => day.date === date && day.hasNote);
     if (selection.isActive) {
       selection.extendSelection(date);
-    } else if (hasNote || !canEdit) {
+    } else if (!canEdit) {
       editNight(date);
     } else {
       toggleDay(date);

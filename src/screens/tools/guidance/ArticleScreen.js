@@ -41,7 +41,7 @@ function ArticleHeader({ article }) {
 }
 
 function NextSteps({ article, navigation }) {
-  const { canEdit } = usePlanAccess();
+  const { canEdit, requireEditAccess } = usePlanAccess();
   if (article.relatedTemplates.length === 0 && !article.linksToCalculator) {
     return null;
   }
@@ -57,7 +57,9 @@ function NextSteps({ article, navigation }) {
             subtitle={getLetterTitle(templateKey)}
             badge={canEdit ? null : { label: 'Needs a plan' }}
             hasChevron
-            onPress={() => navigation.navigate('NewLetter', { templateKey })}
+            onPress={requireEditAccess('letters', () =>
+              navigation.navigate('NewLetter', { templateKey }),
+            )}
           />
         ))}
         {article.linksToCalculator && (
