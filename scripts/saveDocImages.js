@@ -21,7 +21,7 @@ const SCREENS_BY_IMAGE = {
     'light/payments-bank-preview',
   ],
   'case-file': [
-    'light/document-decision',
+    'light/document-editor-deadline',
     'light/letter-text',
     'light/reminders',
     'light/timeline',

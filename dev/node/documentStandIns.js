@@ -8,17 +8,25 @@ async function encodeJpeg(image) {
 }
 
 function createSharpImages(files) {
+  async function loadImage(path, maxEdgePixels, rotationDegrees = 0) {
+    return sharp(Buffer.from(await files.readBytes(path)))
+      .autoOrient()
+      .rotate(rotationDegrees)
+      .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true });
+  }
+
   return {
-    async convertToJpeg(sourcePath, destinationPath, { rotationDegrees = 0 } = {}) {
-      const image = sharp(Buffer.from(await files.readBytes(sourcePath)))
-        .autoOrient()
-        .rotate(rotationDegrees)
-        .resize(MAX_IMAGE_EDGE_PIXELS, MAX_IMAGE_EDGE_PIXELS, {
-          fit: 'inside',
-          withoutEnlargement: true,
-        })
-        .flatten({ background: 'white' });
-      await files.writeBytes(destinationPath, await encodeJpeg(image));
+    /** Turns transparency black, as Android does. */
+    async convertToJpeg(sourcePath, destinationPath, { rotationDegrees } = {}) {
+      const image = await loadImage(sourcePath, MAX_IMAGE_EDGE_PIXELS, rotationDegrees);
+      await files.writeBytes(
+        destinationPath,
+        await encodeJpeg(image.flatten({ background: 'black' })),
+      );
+    },
+    async convertToPng(sourcePath, destinationPath, { maxEdgePixels }) {
+      const image = await loadImage(sourcePath, maxEdgePixels);
+      await files.writeBytes(destinationPath, await image.png().toBuffer());
     },
   };
 }

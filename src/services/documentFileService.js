@@ -7,6 +7,7 @@ import { detectFileFormat, isTruncated } from '../domain/documents/fileFormats.j
 import { getTemporaryPath } from '../domain/storagePaths.js';
 import { createPhotoPdf } from '../pdf/createPhotoPdf.js';
 import { normalizePdf } from '../pdf/normalizePdf.js';
+import { writeJpeg } from './imageService.js';
 import { discardPaths } from './storageService.js';
 
 export const FILE_EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg' };
@@ -40,9 +41,9 @@ async function stagePdf(context, sourceBytes, password) {
 async function stageImage(context, sourcePath, options) {
   const filePath = createTemporaryPath(context, 'jpg');
   try {
-    await context.images.convertToJpeg(sourcePath, filePath, options);
+    await writeJpeg(context, { sourcePath, destinationPath: filePath, ...options });
   } catch (error) {
-    throw new AppError('imageUnreadable', `convertToJpeg failed for sourcePath ${sourcePath}`, {
+    throw new AppError('imageUnreadable', `writeJpeg failed for sourcePath ${sourcePath}`, {
       cause: error,
     });
   }
@@ -67,7 +68,7 @@ export async function stageFile(context, { path, sizeBytes, password }) {
   if (isTruncated(bytes, format)) {
     throw new AppError('fileTruncated', `The ${format} image at path ${path} has no end marker`);
   }
-  return stageImage(context, path);
+  return stageImage(context, path, { sourceFormat: format });
 }
 
 /** Resolves to a staged copy of a photo, turned a quarter clockwise. */
