@@ -11,7 +11,7 @@ const SCREENS_BY_IMAGE = {
     'light/nights-month',
     'light/payments-list',
     'light/pack-index',
-    'dark/calculator',
+    'dark/timeline',
   ],
   nights: ['light/nights-month', 'light/nights-pattern', 'light/nights-sheet', 'light/nights-year'],
   payments: [
