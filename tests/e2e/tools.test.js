@@ -1,10 +1,4 @@
-import {
-  fillField,
-  getButton,
-  getControl,
-  getVisibleText,
-  pressButton,
-} from './support/preview.js';
+import { fillField, getControl, getVisibleText, pressButton } from './support/preview.js';
 import { setUpBrowser } from './support/setUpBrowser.js';
 import { enterIncome, openTool } from './support/tools.js';
 
@@ -22,7 +16,7 @@ test('the calculator works with no plan and no network', async () => {
 
   await enterIncome(page, '500');
 
-  await getVisibleText(page, '£80.00 a week').waitFor();
+  expect(await getVisibleText(page, /^£\d.* a week$/).textContent()).toBe('£80.00 a week');
 });
 
 test('a guide can be found and read with no plan and no network', async () => {
@@ -31,11 +25,17 @@ test('a guide can be found and read with no plan and no network', async () => {
   await fillField(page, 'Search guides', 'DEO');
   await pressButton(page, /^Money is being taken from my wages or bank/);
 
-  await getControl(page, 'heading', 'From your wages').waitFor();
+  expect(await getControl(page, 'heading', /^From your wages/).textContent()).toBe(
+    'From your wages',
+  );
 });
 
 test('the support directory works with no plan and no network', async () => {
   const page = await openToolOffline('Support');
 
-  await getButton(page, /^Call 0808 2000 247/).waitFor();
+  await pressButton(page, /^Call 0808 2000 247/);
+
+  expect(await page.evaluate(() => globalThis.tallykeepDev.adapters.linking.openedUrls)).toEqual([
+    'tel:08082000247',
+  ]);
 });
