@@ -77,7 +77,7 @@ function describeDisclosure(includesContactDetails, { documentCount, isTextCheck
     !isTextChecked &&
       "They aren't saved under Your details, so check your statement and notes for them yourself.",
     documentCount > 0 &&
-      'Attached documents may show them, even under a drawn-on box. Check each one.',
+      'Attached documents may hold them, even under a drawn-on box or in a cropped-off part of a PDF. Check each one.',
   ]
     .filter(Boolean)
     .join(' ');
